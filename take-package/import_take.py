@@ -8,6 +8,8 @@ and the format.
 
 import argparse
 import contextlib
+import functools
+import io
 import itertools
 import json
 import math
@@ -30,6 +32,9 @@ MANIFEST_FILE = "manifest.json"
 FRAMES_FILE = "frames.jsonl"
 MOVIE_FILE = "movie.mov"
 TEXT_ENCODING = "utf-8-sig"
+# A .npy file starts with its signature, its version and, in the last two of these bytes, the length of its header.
+NPY_PREAMBLE_BYTES = 10
+JPEG_END_OF_IMAGE = b"\xff\xd9"
 
 # Over 9 hours at 30 fps. Blender's timeline ends at frame 1,048,574.
 MAX_ROW_COUNT = 1_000_000
@@ -43,10 +48,11 @@ RIGID_TRANSFORM_TOLERANCE = 0.01
 DEPTH_SAMPLE_BUDGET = 3_000_000
 MAX_FINE_STRIDE = 4
 # A slope is the depth step between adjacent pixels, divided by the width of a pixel at that depth.
-MAX_CURVED_SURFACE_SLOPE = math.tan(math.radians(70))
+MAX_CURVED_SURFACE_SLOPE = math.tan(math.radians(65))
 MAX_PLANAR_SURFACE_SLOPE = math.tan(math.radians(86))
 PLANARITY_RADIUS_PIXELS = 4
 MIN_PLANAR_STEP_RATIO = 0.5
+MIN_SURFACE_STEP_COUNT = 3
 
 SENSOR_WIDTH_MM = 36.0
 NEAR_CLIP_M = 0.01
@@ -59,9 +65,12 @@ CHUNK_BYTES = 1 << 20
 DISK_BLOCK_BYTES = 4096
 PROGRESS_INTERVAL_S = 2.0
 MAX_LISTED_WARNINGS = 20
+MAX_QUOTED_VALUE_LENGTH = 400
 
 # Rx(+90°): the take's world has Y up, and Blender's has Z up. Their camera axes are the same.
 BLENDER_FROM_WORLD = np.array([[1, 0, 0, 0], [0, 0, -1, 0], [0, 1, 0, 0], [0, 0, 0, 1]], dtype=float)
+SRGB_LEVELS = np.arange(256, dtype=np.float32) / 255
+LINEAR_FROM_SRGB = np.where(SRGB_LEVELS <= 0.04045, SRGB_LEVELS / 12.92, ((SRGB_LEVELS + 0.055) / 1.055) ** 2.4)
 
 FloatArray = NDArray[np.floating[Any]]
 IndexArray = NDArray[np.integer[Any]]
@@ -132,11 +141,20 @@ class Take(NamedTuple):
     repeated_indices: set[int]
 
 
+class QuadTopology(NamedTuple):
+    """A quad mesh on a grid of samples. Each array has one row per vertex, edge or face."""
+
+    vertex_samples: IndexArray
+    edge_vertices: IndexArray
+    face_vertices: IndexArray
+    face_edges: IndexArray
+
+
 class Patch(NamedTuple):
     """A quad mesh in Blender's world. Vertex N was measured at depth pixel (pixel_u[N], pixel_v[N])."""
 
     positions: FloatArray
-    quads: IndexArray
+    topology: QuadTopology
     pixel_u: IndexArray
     pixel_v: IndexArray
 
@@ -177,7 +195,7 @@ def track_progress(label: str, items: Collection[Item]) -> Iterator[Item]:
 def parse_package_path(name: str) -> PurePosixPath:
     # Windows rules accept both separators, which some ZIP tools mix, and recognise drive letters.
     path = PureWindowsPath(name)
-    if path.anchor or ".." in path.parts:
+    if path.anchor or ".." in path.parts or "\0" in name:
         raise ValueError(f"path {name!r} leaves the package")
     return PurePosixPath(path.as_posix())
 
@@ -296,8 +314,8 @@ def extract_package(zip_path: Path, parent_directory: Path, rollback: contextlib
 
 
 def reject_value(name: str, value: object, expected: str) -> NoReturn:
-    actual = "missing or null" if value is None else json.dumps(value)[:60]
-    raise ValueError(f"{name} is {actual}, expected {expected}")
+    actual = "missing or null" if value is None else json.dumps(value)[:MAX_QUOTED_VALUE_LENGTH]
+    raise ValueError(f"{name} must be {expected}, but is {actual}")
 
 
 def parse_object(name: str, value: object) -> JsonObject:
@@ -326,11 +344,11 @@ def parse_frame_index(name: str, value: object) -> int:
     return parse_integer(name, value, 0, MAX_ROW_COUNT - 1)
 
 
-def parse_numbers(name: str, values: list[Any]) -> list[float]:
-    for value in values:
-        if type(value) not in (float, int) or not abs(value) <= MAX_FINITE_NUMBER:
-            reject_value(f"a value of {name}", value, "a finite number")
-    return values
+def are_finite_numbers(values: Iterable[Any]) -> bool:
+    try:
+        return math.hypot(*values) <= MAX_FINITE_NUMBER
+    except (TypeError, OverflowError):
+        return False
 
 
 def parse_json_object(text: str) -> JsonObject:
@@ -344,20 +362,26 @@ def parse_json_object(text: str) -> JsonObject:
         raise ValueError("invalid JSON: nested too deeply") from error
 
 
-def parse_image_size(name: str, value: object) -> tuple[int, int]:
-    fields = parse_object(name, value)
+def parse_image_size(fields: JsonObject) -> tuple[int, int]:
     return (
-        parse_integer(f"{name}.width", fields.get("width"), 1, MAX_IMAGE_SIDE),
-        parse_integer(f"{name}.height", fields.get("height"), 1, MAX_IMAGE_SIDE),
+        parse_integer("width", fields.get("width"), 1, MAX_IMAGE_SIDE),
+        parse_integer("height", fields.get("height"), 1, MAX_IMAGE_SIDE),
     )
 
 
 def parse_intrinsics(name: str, value: object) -> Intrinsics:
-    fields = parse_object(name, value)
-    fx, fy, cx, cy = parse_numbers(f"{name} (fx, fy, cx, cy)", [*map(fields.get, ("fx", "fy", "cx", "cy"))])
-    if fx < 1 or fy < 1:
-        reject_value(f"{name} (fx, fy)", [fx, fy], "focal lengths of at least 1 pixel")
-    return Intrinsics(fx, fy, cx, cy, parse_image_size(name, fields))
+    fields: Any = parse_object(name, value)
+    fx, fy, cx, cy = fields.get("fx"), fields.get("fy"), fields.get("cx"), fields.get("cy")
+    if not are_finite_numbers((fx, fy, cx, cy)) or fx < 1 or fy < 1:
+        reject_value(f"fx, fy, cx, cy of {name}", [fx, fy, cx, cy], "finite numbers, with fx and fy of 1 or more")
+    return Intrinsics(fx, fy, cx, cy, parse_image_size(fields))
+
+
+def parse_transform(value: object) -> list[float]:
+    transform = parse_list("transform", value)
+    if len(transform) != 16 or not are_finite_numbers(transform):
+        reject_value("transform", transform, "16 finite numbers")
+    return transform
 
 
 def parse_tracking_gap(value: object) -> tuple[int, int]:
@@ -371,11 +395,11 @@ def parse_tracking_gap(value: object) -> tuple[int, int]:
 def parse_manifest(fields: JsonObject) -> Manifest:
     version = parse_string("formatVersion", fields.get("formatVersion"))
     if version.partition(".")[0] != FORMAT_MAJOR_VERSION:
-        reject_value("formatVersion", version, f"{FORMAT_MAJOR_VERSION}.x; use the import_take.py inside that package")
+        raise ValueError(f"formatVersion {version!r} is not {FORMAT_MAJOR_VERSION}.x; use that package's own importer")
     discontinuities = parse_list("poseDiscontinuities", fields.get("poseDiscontinuities"))
     return Manifest(
         fps=parse_integer("fps", fields.get("fps"), 1, MAX_FPS),
-        resolution=parse_image_size("resolution", fields.get("resolution")),
+        resolution=parse_image_size(parse_object("resolution", fields.get("resolution"))),
         frame_count=parse_integer("frameCount", fields.get("frameCount"), 0, MAX_ROW_COUNT),
         has_audio="audio" in parse_list("streams", fields.get("streams")),
         tracking_gaps=[parse_tracking_gap(gap) for gap in parse_list("trackingGaps", fields.get("trackingGaps"))],
@@ -397,9 +421,7 @@ def parse_depth_files(row: JsonObject) -> DepthFiles | None:
 
 
 def parse_accepted_frame(row: JsonObject, frame_index: int, line_number: int, manifest: Manifest) -> AcceptedFrame:
-    transform = parse_numbers("transform", parse_list("transform", row.get("transform")))
-    if len(transform) != 16:
-        reject_value("the length of transform", len(transform), "16")
+    transform = parse_transform(row.get("transform"))
     intrinsics = parse_intrinsics("intrinsics", row.get("intrinsics"))
     if intrinsics.size != manifest.resolution:
         reject_value("the size of intrinsics", intrinsics.size, f"the resolution {list(manifest.resolution)}")
@@ -409,7 +431,7 @@ def parse_accepted_frame(row: JsonObject, frame_index: int, line_number: int, ma
 def compute_camera_poses(frames: Sequence[AcceptedFrame]) -> FloatArray:
     """Return each frame's 4x4 matrix from camera coordinates to Blender's world."""
     world_from_camera = np.array([frame.transform for frame in frames], dtype=float).reshape(-1, 4, 4).swapaxes(1, 2)
-    return BLENDER_FROM_WORLD @ world_from_camera
+    return np.asarray(BLENDER_FROM_WORLD @ world_from_camera)
 
 
 def check_rigid_transforms(frames: Sequence[AcceptedFrame]) -> None:
@@ -442,19 +464,15 @@ def read_row_lines(path: Path) -> Iterator[tuple[int, str]]:
                 yield line_number, line
 
 
-def check_row_limit(path: Path) -> None:
-    if any(itertools.islice(read_row_lines(path), MAX_ROW_COUNT, None)):
-        raise TakeImportError(f"{path.name} exceeds the limit of {MAX_ROW_COUNT:,} rows")
-
-
 def read_take(directory: Path) -> Take:
     manifest = read_manifest(directory)
-    check_row_limit(directory / FRAMES_FILE)
     accepted_frames = []
     repeated_indices = set()
     row_count = 0
     for line_number, line in read_row_lines(directory / FRAMES_FILE):
         try:
+            if row_count == manifest.frame_count:
+                raise ValueError(f"more rows than frameCount={row_count}, whose limit is {MAX_ROW_COUNT:,}")
             row = parse_json_object(line)
             if row.get("frameIndex") != row_count:
                 reject_value("frameIndex", row.get("frameIndex"), str(row_count))
@@ -487,25 +505,32 @@ def load_take(options: Options, report: Report) -> Take:
 # Reading depth and color
 
 
-def check_file_exists(directory: Path, path: PurePosixPath) -> None:
-    if not (directory / path).is_file():
-        raise DamagedFileError(f"{path} is missing")
-
-
-def read_array(directory: Path, path: PurePosixPath, size: tuple[int, int], kind: type[np.generic]) -> NDArray[Any]:
-    """Read a .npy image. Unlike numpy.load, this checks the header before it allocates the array."""
-    check_file_exists(directory, path)
-    width, height = size
+def read_media_file(directory: Path, path: PurePosixPath) -> bytes:
     try:
-        with (directory / path).open("rb") as file:
-            np.lib.format.read_magic(file)
-            shape, is_fortran_order, dtype = np.lib.format.read_array_header_1_0(file)
-            if shape != (height, width) or not np.issubdtype(dtype, kind):
-                raise ValueError(f"it holds {dtype} {shape}, expected {kind.__name__} {(height, width)}")
-            values = np.frombuffer(file.read(width * height * dtype.itemsize), dtype, count=width * height)
-    except Exception as error:  # NumPy's header parser also raises SyntaxError, TokenError and TypeError.
-        raise DamagedFileError(f"{path} is damaged ({error})") from error
-    return values.reshape(shape, order="F" if is_fortran_order else "C")
+        return (directory / path).read_bytes()
+    except OSError as error:
+        raise DamagedFileError(f"{path} cannot be read ({error.strerror})") from error
+
+
+@functools.lru_cache(maxsize=8)
+def parse_array_header(header: bytes) -> tuple[tuple[int, ...], bool, np.dtype[Any]]:
+    """Return the shape, Fortran order flag and type. Cached, because parsing takes longer than reading the array."""
+    file = io.BytesIO(header)
+    np.lib.format.read_magic(file)
+    return np.lib.format.read_array_header_1_0(file)
+
+
+def read_array(directory: Path, path: PurePosixPath, size: tuple[int, int], expected_type: str) -> NDArray[Any]:
+    content = read_media_file(directory, path)
+    data_offset = NPY_PREAMBLE_BYTES + int.from_bytes(content[NPY_PREAMBLE_BYTES - 2 : NPY_PREAMBLE_BYTES], "little")
+    try:
+        shape, is_fortran_order, dtype = parse_array_header(content[:data_offset])
+        array = np.frombuffer(content, dtype, offset=data_offset).reshape(shape, order="F" if is_fortran_order else "C")
+    except Exception as error:  # Besides ValueError, NumPy's parser raises SyntaxError, TokenError and TypeError.
+        raise DamagedFileError(f"{path} is not a complete .npy file") from error
+    if dtype != expected_type or shape != size[::-1]:
+        raise DamagedFileError(f"{path} holds {dtype} {shape}, expected {expected_type} {size[::-1]}")
+    return array
 
 
 class ColorSampler:
@@ -516,25 +541,18 @@ class ColorSampler:
         self.image = bpy.data.images.new("Frustum color", 1, 1)
         self.image.source = "FILE"
         self.pixels = np.empty(0, dtype=np.float32)
-        srgb_levels = np.arange(256, dtype=np.float32) / 255
-        self.linear_from_srgb = np.where(
-            srgb_levels <= 0.04045, srgb_levels / 12.92, ((srgb_levels + 0.055) / 1.055) ** 2.4
-        )
 
     def close(self) -> None:
         bpy.data.images.remove(self.image)
 
     def decode_jpeg(self, path: PurePosixPath, size: tuple[int, int]) -> FloatArray:
         """Return sRGB RGBA pixels, starting with the bottom row. They are valid until the next call."""
-        check_file_exists(self.directory, path)
-        file_path = self.directory / path
-        self.image.filepath = str(file_path)
-        if tuple(self.image.size) != size or self.image.is_float:
-            raise DamagedFileError(f"{path} is damaged (it is not a {size[0]}x{size[1]} JPEG)")
         # Blender decodes a truncated JPEG without an error, and fills the missing part with gray.
-        content = file_path.read_bytes()
-        if content.rfind(b"\xff\xd9") < len(content) // 2:
-            raise DamagedFileError(f"{path} is damaged (it has no end-of-image marker)")
+        if not read_media_file(self.directory, path).rstrip(b"\0").endswith(JPEG_END_OF_IMAGE):
+            raise DamagedFileError(f"{path} is not a complete JPEG")
+        self.image.filepath = str(self.directory / path)
+        if tuple(self.image.size) != size or self.image.is_float:
+            raise DamagedFileError(f"{path} is not a {size[0]}x{size[1]} JPEG")
         if self.pixels.size != size[0] * size[1] * 4:
             self.pixels = np.empty(size[0] * size[1] * 4, dtype=np.float32)
         self.image.pixels.foreach_get(self.pixels)
@@ -550,7 +568,7 @@ class ColorSampler:
         columns = color_u.clip(0, width - 1).astype(int)
         row_offsets = (height - 1 - color_v.clip(0, height - 1).astype(int)) * width
         srgb = pixels.take(row_offsets[patch.pixel_v] + columns[patch.pixel_u], axis=0)
-        return self.linear_from_srgb.take(np.rint(srgb * 255).astype(np.intp))
+        return np.asarray(LINEAR_FROM_SRGB.take((srgb * 255 + 0.5).astype(np.uint8)))
 
 
 # Patch geometry
@@ -575,12 +593,25 @@ def find_continuous_steps(inverse_depth: FloatArray, focal_length: float) -> Mas
     return is_continuous
 
 
+def remove_short_runs(mask: Mask, min_length: int) -> Mask:
+    """Return mask without the horizontal runs of fewer than min_length true values."""
+    start_count = max(mask.shape[1] - min_length + 1, 0)
+    windows = [slice(offset, offset + start_count) for offset in range(min_length)]
+    is_run_start = np.all([mask[:, window] for window in windows], axis=0)
+    result = np.zeros_like(mask)
+    for window in windows:
+        result[:, window] |= is_run_start
+    return result
+
+
 def find_connected_samples(inverse_depth: FloatArray, focal_length: float, stride: int) -> Mask:
     """Return whether each sample connects to the next one in its row.
 
     Every pixel between the two is tested, so a large stride detects the same depth edges as stride 1.
     """
     is_continuous = find_continuous_steps(inverse_depth[::stride], focal_length)
+    # Narrow strips are thin objects that the sensor placed somewhere between their depth and the background's.
+    is_continuous = remove_short_runs(is_continuous, MIN_SURFACE_STEP_COUNT)
     step_count = is_continuous.shape[1] // stride * stride
     is_connected: Mask = np.all([is_continuous[:, offset:step_count:stride] for offset in range(stride)], axis=0)
     return is_connected
@@ -590,36 +621,72 @@ def find_surface_cells(depth: FloatArray, is_confident: Mask, intrinsics: Intrin
     """Return whether each sample is the top-left corner of a face."""
     with np.errstate(all="ignore"):
         inverse_depth = 1 / depth
-        inverse_depth[depth <= 0] = np.nan
+        inverse_depth[~is_confident | (depth <= 0)] = np.nan
         connects_right = find_connected_samples(inverse_depth, intrinsics.fx, stride)
         connects_down = find_connected_samples(inverse_depth.T, intrinsics.fy, stride).T
-    connects_right &= is_confident[:, :-1] & is_confident[:, 1:]
-    is_surface = np.zeros_like(is_confident)
+    is_surface = np.zeros(depth[::stride, ::stride].shape, dtype=bool)
     is_surface[:-1, :-1] = connects_right[:-1] & connects_right[1:] & connects_down[:, :-1] & connects_down[:, 1:]
     return is_surface
+
+
+def renumber_indices(indices: IndexArray, index_count: int) -> tuple[IndexArray, IndexArray]:
+    """Return the distinct indices in order, and a table from each of them to its position in that order."""
+    is_used = np.zeros(index_count, dtype=bool)
+    is_used[indices] = True
+    used_indices = np.flatnonzero(is_used)
+    new_indices = np.empty(index_count, dtype=np.int32)
+    new_indices[used_indices] = np.arange(len(used_indices), dtype=np.int32)
+    return used_indices, new_indices
+
+
+@functools.lru_cache(maxsize=1)
+def create_full_grid(row_count: int, column_count: int) -> QuadTopology:
+    """Return the grid in which sample N is the top-left corner of face N, and the start of edges 2N and 2N + 1.
+
+    The faces and edges that leave the grid at its right and bottom borders are never selected.
+    """
+    samples = np.arange(row_count * column_count)
+    right, below = samples + 1, samples + column_count
+    return QuadTopology(
+        vertex_samples=samples,
+        edge_vertices=np.stack([samples, right, samples, below], axis=1).reshape(-1, 2),
+        # Counterclockwise in the image, so that normals face the camera.
+        face_vertices=np.stack([samples, below, below + 1, right], axis=1),
+        face_edges=np.stack([2 * samples + 1, 2 * below, 2 * right + 1, 2 * samples], axis=1),
+    )
+
+
+def compute_topology(is_surface: Mask) -> QuadTopology:
+    """Select the surface cells of the full grid. This is faster than letting Blender search for the edges."""
+    grid = create_full_grid(*is_surface.shape)
+    faces = np.flatnonzero(is_surface)
+    face_vertices, face_edges = grid.face_vertices.take(faces, axis=0), grid.face_edges.take(faces, axis=0)
+    used_vertices, new_vertex_indices = renumber_indices(face_vertices, len(grid.vertex_samples))
+    used_edges, new_edge_indices = renumber_indices(face_edges, len(grid.edge_vertices))
+    return QuadTopology(
+        vertex_samples=used_vertices,
+        edge_vertices=new_vertex_indices.take(grid.edge_vertices.take(used_edges, axis=0)),
+        face_vertices=new_vertex_indices.take(face_vertices),
+        face_edges=new_edge_indices.take(face_edges),
+    )
 
 
 def compute_patch(directory: Path, files: DepthFiles, pose: FloatArray, stride: int, min_confidence: int) -> Patch:
     """Back-project one depth frame. Samples that belong to no face are left out."""
     intrinsics = files.depth_intrinsics
-    depth = read_array(directory, files.depth_path, intrinsics.size, np.floating).astype(np.float32)
-    confidence = read_array(directory, files.confidence_path, intrinsics.size, np.integer)
-    is_surface = find_surface_cells(depth, confidence[::stride, ::stride] >= min_confidence, intrinsics, stride)
+    depth = read_array(directory, files.depth_path, intrinsics.size, "float16").astype(np.float32)
+    confidence = read_array(directory, files.confidence_path, intrinsics.size, "uint8")
+    is_surface = find_surface_cells(depth, confidence >= min_confidence, intrinsics, stride)
+    topology = compute_topology(is_surface)
 
-    # The corners run counterclockwise in the image, so that normals face the camera.
-    column_count = is_surface.shape[1]
-    corner_samples = np.flatnonzero(is_surface) + np.array([[0], [column_count], [column_count + 1], [1]])
-    is_vertex = np.zeros(is_surface.size, dtype=bool)
-    is_vertex[corner_samples] = True
-    vertex_indices = np.cumsum(is_vertex, dtype=np.int32) - 1
-    quads = vertex_indices.take(corner_samples).T
-
-    sample_rows, sample_columns = np.nonzero(is_vertex.reshape(is_surface.shape))
-    u, v = sample_columns * stride, sample_rows * stride
-    z = depth[v, u]
-    camera_points = np.array([(u - intrinsics.cx) * z / intrinsics.fx, (intrinsics.cy - v) * z / intrinsics.fy, -z])
-    positions = np.einsum("ij,jn->in", pose[:3, :3], camera_points) + pose[:3, 3:]
-    return Patch(positions.T, quads, u, v)
+    sample_rows = topology.vertex_samples // is_surface.shape[1]
+    u = (topology.vertex_samples - sample_rows * is_surface.shape[1]) * stride
+    v = sample_rows * stride
+    z = depth[::stride, ::stride].take(topology.vertex_samples)
+    x = (u.astype(np.float32) - intrinsics.cx) * z / intrinsics.fx
+    y = (intrinsics.cy - v.astype(np.float32)) * z / intrinsics.fy
+    coordinates = [row[0] * x + row[1] * y - row[2] * z + row[3] for row in pose[:3].tolist()]
+    return Patch(np.stack(coordinates, axis=1), topology, u, v)
 
 
 def select_default_stride(sizes: Sequence[tuple[int, int]]) -> int:
@@ -645,8 +712,7 @@ def create_scene(name: str, take: Take) -> bpy.types.Scene:
     # Blender cuts a long name at a byte count, which can split a character.
     scene = bpy.data.scenes.new(name.encode(errors="replace")[:MAX_NAME_BYTES].decode(errors="ignore"))
     scene.frame_start = 1
-    scene.frame_end = max(take.manifest.frame_count, take.row_count)
-    scene.frame_current = take.accepted_frames[0].frame_index + 1
+    scene.frame_end = take.manifest.frame_count
     scene.view_settings.view_transform = "Standard"
 
     render = scene.render
@@ -726,15 +792,15 @@ def add_camera(scene: bpy.types.Scene, root: bpy.types.Object, take: Take) -> No
         "shift_y": (cy - (height - 1) / 2) * pixel_aspect / width,
     }
     animate_properties(camera, take, lens_values)
+    scene.frame_set(take.accepted_frames[0].frame_index + 1)
 
 
 def load_movie_clip(directory: Path) -> bpy.types.MovieClip:
-    check_file_exists(directory, PurePosixPath(MOVIE_FILE))
     try:
         clip = bpy.data.movieclips.load(str(directory / MOVIE_FILE))
     except RuntimeError as error:
-        raise DamagedFileError(f"{MOVIE_FILE} cannot be opened") from error
-    if clip.size[0] == 0:
+        raise DamagedFileError(f"{MOVIE_FILE} is missing or cannot be opened") from error
+    if clip.frame_duration == 0:
         bpy.data.movieclips.remove(clip)
         raise DamagedFileError(f"{MOVIE_FILE} is unreadable")
     return clip
@@ -792,21 +858,28 @@ def create_patch_material() -> bpy.types.Material:
 
 
 def create_patch_mesh(name: str, patch: Patch) -> bpy.types.Mesh:
+    positions = patch.positions.ravel()
+    _, edge_vertices, corner_vertices, corner_edges = (indices.ravel() for indices in patch.topology)
+    face_count = len(patch.topology.face_vertices)
     mesh = bpy.data.meshes.new(name)
     mesh.vertices.add(len(patch.positions))
-    mesh.loops.add(patch.quads.size)
-    mesh.polygons.add(len(patch.quads))
+    mesh.edges.add(len(patch.topology.edge_vertices))
+    mesh.loops.add(4 * face_count)
+    mesh.polygons.add(face_count)
     # foreach_set copies a buffer directly only if its type, including the sign, is the property's.
-    coordinates = patch.positions.astype(np.float32, order="C").ravel()
-    mesh.polygons.foreach_set("loop_start", np.arange(0, patch.quads.size, 4, dtype=np.uint32))
+    mesh.polygons.foreach_set("loop_start", 4 * np.arange(face_count, dtype=np.uint32))
     if ".corner_vert" in mesh.attributes:
-        mesh.attributes["position"].data.foreach_set("vector", coordinates)
-        mesh.attributes[".corner_vert"].data.foreach_set("value", patch.quads.ravel())
+        mesh.attributes["position"].data.foreach_set("vector", positions)
+        mesh.attributes[".edge_verts"].data.foreach_set("value", edge_vertices)
+        mesh.attributes[".corner_vert"].data.foreach_set("value", corner_vertices)
+        mesh.attributes[".corner_edge"].data.foreach_set("value", corner_edges)
     else:
-        mesh.vertices.foreach_set("co", coordinates)
-        mesh.loops.foreach_set("vertex_index", patch.quads.ravel().view(np.uint32))
-        mesh.polygons.foreach_set("loop_total", np.full(len(patch.quads), 4, dtype=np.uint32))
-    mesh.update(calc_edges=True)
+        mesh.vertices.foreach_set("co", positions)
+        mesh.edges.foreach_set("vertices", edge_vertices.view(np.uint32))
+        mesh.loops.foreach_set("vertex_index", corner_vertices.view(np.uint32))
+        mesh.loops.foreach_set("edge_index", corner_edges.view(np.uint32))
+        mesh.polygons.foreach_set("loop_total", np.full(face_count, 4, dtype=np.uint32))
+    mesh.update()
     return mesh
 
 
@@ -864,7 +937,6 @@ def show_scene(scene: bpy.types.Scene, has_vertex_colors: bool) -> None:
     """Make scene active, and look through its camera in the 3D viewports of every workspace."""
     window = bpy.context.window or bpy.context.window_manager.windows[0]
     window.scene = scene
-    scene.frame_set(scene.frame_current)
     scene.view_layers[0].objects.active = scene.camera
     viewports = [area.spaces.active for screen in bpy.data.screens for area in screen.areas if area.type == "VIEW_3D"]
     for viewport in viewports:
@@ -889,7 +961,7 @@ def import_take(options: Options) -> Report:
         options.output_path.parent.mkdir(parents=True, exist_ok=True)
     take = load_take(options, report)
     manifest = take.manifest
-    if take.row_count != manifest.frame_count:
+    if take.row_count < manifest.frame_count:
         report.warnings.append(f"{FRAMES_FILE} has {take.row_count} rows, expected frameCount={manifest.frame_count}")
 
     scene = create_scene(options.input_path.name if options.input_path.is_dir() else options.input_path.stem, take)
