@@ -493,6 +493,8 @@ def read_take(directory: Path) -> Take:
 def load_take(options: Options, report: Report) -> Take:
     """Read and validate the input without changing Blender's data. A refused ZIP leaves no extracted files."""
     input_path = options.input_path
+    if not input_path.exists():
+        raise TakeImportError(f"{input_path} does not exist")
     if input_path.is_dir():
         return read_take(find_package_directory(input_path))
     with contextlib.ExitStack() as rollback:
@@ -792,6 +794,8 @@ def add_camera(scene: bpy.types.Scene, root: bpy.types.Object, take: Take) -> No
         "shift_y": (cy - (height - 1) / 2) * pixel_aspect / width,
     }
     animate_properties(camera, take, lens_values)
+    # Until a new scene's view layer is updated, frame_set does not write animated values back to its objects.
+    scene.view_layers[0].update()
     scene.frame_set(take.accepted_frames[0].frame_index + 1)
 
 
