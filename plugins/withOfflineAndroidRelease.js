@@ -1,13 +1,19 @@
 const path = require('node:path');
 const { XML, withDangerousMod } = require('expo/config-plugins');
 
+function createRemovalRule(name) {
+    return { $: { 'android:name': name, 'tools:node': 'remove' } };
+}
+
 const RELEASE_MANIFEST = {
     manifest: {
         $: {
             'xmlns:android': 'http://schemas.android.com/apk/res/android',
             'xmlns:tools': 'http://schemas.android.com/tools',
         },
-        'uses-permission': [{ $: { 'android:name': 'android.permission.INTERNET', 'tools:node': 'remove' } }],
+        'uses-permission': [createRemovalRule('android.permission.INTERNET')],
+        // expo-camera declares this even without its scanner. It makes Google Play services download an ML Kit module.
+        application: [{ 'meta-data': [createRemovalRule('com.google.mlkit.vision.DEPENDENCIES')] }],
     },
 };
 
