@@ -1,11 +1,7 @@
+/** In code points. */
 export const MAX_TITLE_LENGTH = 60;
 
 const DEFAULT_TITLE_PATTERN = /^Take (\d{1,9})$/;
-
-/** Counts code points, so that an emoji is one character. */
-export function countCharacters(title: string): number {
-    return [...title].length;
-}
 
 export function truncateTitle(title: string): string {
     return [...title].slice(0, MAX_TITLE_LENGTH).join('');

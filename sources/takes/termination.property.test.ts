@@ -2,7 +2,7 @@ import { CaptureError } from '@capture-engine';
 import { expectValidPackage } from '@dev/testing/package-invariants';
 import { getPropertyParameters, PROPERTY_TIMEOUT_MS } from '@dev/testing/property-parameters';
 import { ALL_SENSORS, listFiles } from '@dev/testing/test-engine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cloneDevice, createTestLibrary, launchLibrary, type Device, type TestLibrary } from './testing/testLibrary';
 

@@ -1,0 +1,25 @@
+import type { Lens } from '@capture-engine';
+
+export const common = {
+    appName: 'Frustum',
+    cancel: 'Cancel',
+    delete: 'Delete',
+    tryAgain: 'Try Again',
+    openSettings: 'Open Settings',
+    depth: 'Depth',
+    poseOnly: 'Pose only',
+    mic: 'Mic',
+    motion: 'Motion',
+    gps: 'GPS',
+    saving: 'Saving…',
+    lenses: { ultraWide: '0.5×', wide: '1×' } satisfies Record<Lens, string>,
+    joinFacts: (...facts: string[]): string => facts.join(' · '),
+    depthLimitation: 'Depth can miss glass, reflections, distant surfaces and hidden areas.',
+    poseOnlyLimitation: 'Pose-only takes contain no measured geometry.',
+    gpsLimitation: 'GPS is approximate context only. It does not place the scene on a map.',
+    tooLong: (maxLength: number): string => `Use ${maxLength} characters or fewer.`,
+    deleteTitle: (title: string): string => `Delete “${title}”?`,
+    deleteMessage: 'The take and its ZIP are removed from this device. This can’t be undone.',
+    deleteFailed: 'Couldn’t delete the take. Try again.',
+    recovered: (title: string): string => `“${title}” was recovered`,
+};

@@ -1,0 +1,16 @@
+import { formatCount } from './format';
+
+export const library = {
+    title: 'Library',
+    takeCount: (count: number): string => (count === 1 ? '1 take' : `${formatCount(count)} takes`),
+    loading: 'Looking for takes…',
+    emptyTitle: 'No takes yet',
+    emptyMessage: 'Walk slowly around something still. Your takes appear here and in Files.',
+    backToCapture: 'Back to Capture',
+    refreshFailedTitle: 'Couldn’t load your takes',
+    refreshFailed: 'Storage couldn’t be read. Nothing was changed or deleted.',
+    failed: 'Failed',
+    notExported: 'Not exported',
+    exporting: (percent: string): string => `Exporting ${percent}`,
+    exported: 'Exported',
+};
