@@ -24,7 +24,7 @@ import type { SampleSource } from './sample-source';
 const BATCHES_PER_SECOND = 4;
 
 /** The steps that take time on a device. */
-export type DriverStep = 'startSession' | 'startRecording' | 'finishMovie' | 'writeZipEntry';
+export type DriverStep = 'startSession' | 'startRecording' | 'finishMovie' | 'readMovieInfo' | 'writeZipEntry';
 
 /** A `CaptureDriver` without sensors. Time passes only in `recordFrames`. */
 export class FakeDriver implements CaptureDriver {
@@ -82,7 +82,8 @@ export class FakeDriver implements CaptureDriver {
         void this.endRecording('requested');
     }
 
-    readMovieInfo(moviePath: string): Promise<MovieInfo> {
+    async readMovieInfo(moviePath: string): Promise<MovieInfo> {
+        await this.runStep('readMovieInfo');
         return readUnfinishedMovie(this.fileSystem, this.fileSystem.getRelativePath(moviePath));
     }
 
