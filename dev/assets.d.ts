@@ -1,0 +1,4 @@
+declare module '*.zip' {
+    const moduleId: number;
+    export default moduleId;
+}
