@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { radii, spacing } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,9 +19,10 @@ export interface ListRowProps {
 }
 
 export function ListRow({ symbol, title, detail, trailing }: ListRowProps): ReactNode {
+    const palette = usePalette();
     return (
         <View style={styles.row}>
-            <View style={styles.tile}>
+            <View style={[styles.tile, { backgroundColor: palette.accentTint }]}>
                 {typeof symbol === 'number' ? (
                     <Text variant="calloutStrong" color="accentText">
                         {symbol}
@@ -42,7 +44,7 @@ export function ListRow({ symbol, title, detail, trailing }: ListRowProps): Reac
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -56,7 +58,6 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.sm,
-        backgroundColor: theme.colors.accentTint,
     },
     labels: { flex: 1 },
-}));
+});

@@ -10,8 +10,6 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const EMBLEM_SIZE = 96;
-/** In a lower window the emblem would push the actions out of view. */
-const MIN_WINDOW_HEIGHT_FOR_EMBLEM = 480;
 
 interface MessagePanelProps extends PropsWithChildren {
     icon: IconName | 'spinner';
@@ -25,7 +23,7 @@ export function MessagePanel({ icon, title, message, children }: MessagePanelPro
     const { height } = useWindowDimensions();
     return (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
-            {height >= MIN_WINDOW_HEIGHT_FOR_EMBLEM && (
+            {height >= sizes.minHeightForArtwork && (
                 <View style={[styles.emblem, { backgroundColor: palette.accentTint }]}>
                     {icon === 'spinner' ? <Spinner size="large" /> : <Icon name={icon} size="xl" color="accentText" />}
                 </View>

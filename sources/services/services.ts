@@ -23,7 +23,7 @@ export interface PermissionService {
 }
 
 export interface ThumbnailService {
-    /** Returns the URI of the movie's first frame, from the cache after the first call. */
+    /** Returns the URI of a still from the movie, from the cache after the first call. */
     loadThumbnail(takeId: string, moviePath: string): Promise<string>;
     deleteThumbnail(takeId: string): Promise<void>;
 }

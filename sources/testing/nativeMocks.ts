@@ -10,7 +10,7 @@ jest.mock(
 
 // The view receives the source as its player, so that a test can see what plays.
 jest.mock('expo-video', () => ({
-    useVideoPlayer: (uri: string) => ({ uri, play: () => {} }),
+    useVideoPlayer: jest.fn((uri: string) => ({ uri, play: () => {}, addListener: () => ({ remove: () => {} }) })),
     VideoView: jest.requireActual('react-native').View,
 }));
 

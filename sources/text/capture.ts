@@ -56,15 +56,25 @@ export const capture = {
         writeFailed: 'Couldn’t write to storage',
     },
 
-    blockers: {
-        permissionRequired: {
-            title: 'Record real scenes in 3D',
-            message:
-                'Frustum uses the camera to record video and track how you move. Nothing leaves this device until you share it.',
+    welcome: {
+        title: 'Welcome to Frustum',
+        camera: {
+            title: 'Record a real scene',
+            detail: 'Frustum uses the camera to record video and to track how you move.',
         },
+        exporting: {
+            title: 'Open it in 3D',
+            detail: 'Export one ZIP for Blender, AI agents and reconstruction tools.',
+        },
+        privacy: {
+            title: 'Keep it private',
+            detail: 'No account and no uploads. A take leaves this device only when you share it.',
+        },
+    },
+    blockers: {
         permissionDenied: {
             title: 'Camera access is off',
-            message: 'Turn on Camera for Frustum in Settings to record a take.',
+            message: 'Frustum can’t record without the camera. Turn on its access in Settings.',
         },
         unsupported: {
             title: 'This device can’t record takes',

@@ -8,7 +8,7 @@ export const library = {
     emptyMessage: 'Walk slowly around something still. Your takes appear here and in Files.',
     backToCapture: 'Back to Capture',
     refreshFailedTitle: 'Couldn’t load your takes',
-    refreshFailed: 'Storage couldn’t be read. Nothing was changed or deleted.',
+    refreshFailed: 'Frustum couldn’t read this device’s storage. Nothing was changed or deleted.',
     failed: 'Failed',
     notExported: 'Not exported',
     exporting: (percent: string): string => `Exporting ${percent}`,

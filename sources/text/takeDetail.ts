@@ -10,6 +10,7 @@ const COPY_INSTEAD = 'The take’s folder in Files is already a complete package
 
 export const takeDetail = {
     play: 'Play video',
+    playbackFailed: 'The video can’t be played',
     video: 'Video',
     frames: 'Frames',
     accepted: 'Accepted',

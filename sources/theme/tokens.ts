@@ -3,7 +3,13 @@ import { Easing } from 'react-native-reanimated';
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sm: 8, md: 12, lg: 16, pill: 999 };
 export const iconSizes = { sm: 14, md: 18, lg: 24, xl: 40 };
-export const sizes = { touchTarget: 44, maxContentWidth: 800, maxMessageWidth: 340 };
+export const sizes = {
+    touchTarget: 44,
+    maxContentWidth: 800,
+    maxMessageWidth: 340,
+    /** In a lower window, artwork would push a message's actions out of view. */
+    minHeightForArtwork: 480,
+};
 export const opacities = { pressed: 0.6, disabled: 0.4 };
 
 const SANS = 'IBMPlexSans_400Regular';

@@ -79,7 +79,7 @@ export function PromptDialog({ maxLength, onSubmit, onClose, ...props }: PromptD
                 returnKeyType="done"
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 selectionColor={palette.accent}
-                style={[styles.input, { borderColor: errorMessage === null ? palette.accent : palette.dangerText }]}
+                style={[styles.input, { outlineColor: errorMessage === null ? palette.accent : palette.dangerText }]}
             />
             {errorMessage !== null && (
                 <Text variant="footnote" color="dangerText">
@@ -97,7 +97,8 @@ const styles = StyleSheet.create((theme) => ({
         fontSize: typography.body.fontSize,
         color: theme.colors.textPrimary,
         padding: spacing.md,
-        borderWidth: 1,
+        outlineStyle: 'solid',
+        outlineWidth: 1,
         borderRadius: radii.md,
         backgroundColor: theme.colors.background,
     },

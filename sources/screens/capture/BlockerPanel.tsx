@@ -9,8 +9,9 @@ import type { SessionBlocker } from '@/stores/sessionStore';
 import { useSessionStore } from '@/stores/stores';
 import { text } from '@/text';
 
-const PANELS: Record<SessionBlocker, { icon: IconName; actionLabel: string | null }> = {
-    permissionRequired: { icon: 'videocam-outline', actionLabel: text.capture.continue },
+import { WelcomePanel } from './WelcomePanel';
+
+const PANELS: Record<Exclude<SessionBlocker, 'permissionRequired'>, { icon: IconName; actionLabel: string | null }> = {
     permissionDenied: { icon: 'videocam-off-outline', actionLabel: text.common.openSettings },
     unsupported: { icon: 'phone-portrait-outline', actionLabel: null },
     installRequired: { icon: 'download-outline', actionLabel: text.capture.install },
@@ -23,6 +24,9 @@ export function BlockerPanel({ blocker }: { blocker: SessionBlocker }): ReactNod
     const { permissions } = useServices();
     const resolveBlocker = useSessionStore((state) => state.resolveBlocker);
     const runAction = useAsyncAction(blocker === 'permissionDenied' ? permissions.openSystemSettings : resolveBlocker);
+    if (blocker === 'permissionRequired') {
+        return <WelcomePanel onContinue={runAction} />;
+    }
     const { icon, actionLabel } = PANELS[blocker];
     return (
         <MessagePanel icon={icon} {...text.capture.blockers[blocker]}>

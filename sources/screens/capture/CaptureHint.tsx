@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useSessionStore, useTakesStore } from '@/stores/stores';
+import { useRecordingStore, useSessionStore, useTakesStore } from '@/stores/stores';
 import { isStored } from '@/takes/take';
 import { text } from '@/text';
 import { formatBytes } from '@/text/format';
@@ -24,11 +24,12 @@ const TRACKING_ICONS = {
 /** Returns the one most urgent instruction. */
 function useHint(): { icon: IconName; message: string } | null {
     const isRunning = useSessionStore((state) => state.isRunning);
+    const isSaving = useRecordingStore((state) => state.status === 'saving');
     const reason = useSessionStore((state) => state.tracking.reason);
     const missingBytes = useSessionStore((state) => state.storageStatus?.missingBytes ?? 0);
     const hasTakes = useTakesStore((state) => state.takes.some(isStored));
 
-    if (!isRunning) {
+    if (!isRunning || isSaving) {
         return null;
     }
     if (missingBytes > 0) {

@@ -8,7 +8,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { useThumbnailUri } from './useThumbnailUri';
 
-/** Fills its parent with the take's first frame, or with `children` while there is none. */
+/** Fills its parent with the take's thumbnail, or with `children` while there is none. */
 export function TakeThumbnail({ take, children }: PropsWithChildren<{ take: Take }>): ReactNode {
     const palette = usePalette();
     const uri = useThumbnailUri(take);

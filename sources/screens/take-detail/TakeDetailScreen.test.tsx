@@ -1,6 +1,7 @@
 import { NOTES } from '@capture-engine';
 import { failChanges, NO_SENSORS } from '@dev/testing/test-engine';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { StyleSheet } from 'react-native';
 
 import { openTake } from '@/testing/openTake';
@@ -14,6 +15,14 @@ describe('the player', () => {
             nativeControls: true,
             player: { uri: 'file:///documents/Takes/Chair/movie.mov' },
         });
+    });
+
+    test('says when the movie cannot be played', async () => {
+        await openTake();
+        const player = { status: 'error', play: () => {}, addListener: () => ({ remove: () => {} }) };
+        jest.mocked(useVideoPlayer).mockReturnValueOnce(player as unknown as VideoPlayer);
+        await pressButton('Play video');
+        expect(screen.getByText('The video can’t be played')).toBeVisible();
     });
 
     test.each([

@@ -9,6 +9,7 @@ import { text } from '@/text';
 import type { ScreenProps } from '../routes';
 import { CompleteTake } from './CompleteTake';
 import { HeaderActions } from './HeaderActions';
+import { HeaderTitle } from './HeaderTitle';
 import { IncompleteTake } from './IncompleteTake';
 
 export function TakeDetailScreen({ navigation, route }: ScreenProps<'TakeDetail'>): ReactNode {
@@ -17,6 +18,7 @@ export function TakeDetailScreen({ navigation, route }: ScreenProps<'TakeDetail'
     useLayoutEffect(() => {
         navigation.setOptions({
             title: take?.title ?? '',
+            headerTitle: ({ children }) => <HeaderTitle>{children}</HeaderTitle>,
             headerRight: take && isComplete(take) ? () => <HeaderActions take={take} /> : undefined,
         });
     }, [navigation, take]);
