@@ -24,8 +24,6 @@ from typing import Any, NamedTuple, NoReturn, TypeVar
 
 import bpy
 import numpy as np
-from mathutils import Matrix
-from numpy.typing import NDArray
 
 FORMAT_MAJOR_VERSION = "1"
 MANIFEST_FILE = "manifest.json"
@@ -57,6 +55,7 @@ MIN_SURFACE_STEP_COUNT = 3
 SENSOR_WIDTH_MM = 36.0
 NEAR_CLIP_M = 0.01
 GIZMO_SIZE_M = 0.2
+VIEWPORT_FILL_FRACTION = 0.8
 MAX_NAME_BYTES = 63
 COLOR_ATTRIBUTE = "Color"
 MISSING_COLOR = (0.5, 0.5, 0.5, 1.0)
@@ -72,9 +71,9 @@ BLENDER_FROM_WORLD = np.array([[1, 0, 0, 0], [0, 0, -1, 0], [0, 1, 0, 0], [0, 0,
 SRGB_LEVELS = np.arange(256, dtype=np.float32) / 255
 LINEAR_FROM_SRGB = np.where(SRGB_LEVELS <= 0.04045, SRGB_LEVELS / 12.92, ((SRGB_LEVELS + 0.055) / 1.055) ** 2.4)
 
-FloatArray = NDArray[np.floating[Any]]
-IndexArray = NDArray[np.integer[Any]]
-Mask = NDArray[np.bool_]
+FloatArray = np.ndarray[Any, np.dtype[np.floating[Any]]]
+IndexArray = np.ndarray[Any, np.dtype[np.integer[Any]]]
+Mask = np.ndarray[Any, np.dtype[np.bool_]]
 JsonObject = dict[str, Any]
 Item = TypeVar("Item")
 
@@ -104,7 +103,7 @@ class Manifest(NamedTuple):
     has_audio: bool
     tracking_gaps: list[tuple[int, int]]
     pose_discontinuities: list[int]
-    notes: list[str]
+    notes: list[object]
 
 
 class Intrinsics(NamedTuple):
@@ -195,7 +194,7 @@ def track_progress(label: str, items: Collection[Item]) -> Iterator[Item]:
 def parse_package_path(name: str) -> PurePosixPath:
     # Windows rules accept both separators, which some ZIP tools mix, and recognise drive letters.
     path = PureWindowsPath(name)
-    if path.anchor or ".." in path.parts or "\0" in name:
+    if path.anchor or ".." in path.parts:
         raise ValueError(f"path {name!r} leaves the package")
     return PurePosixPath(path.as_posix())
 
@@ -277,16 +276,18 @@ def extract_entries(
         try:
             with archive.open(entry) as source, (directory / path).open("xb") as destination:
                 shutil.copyfileobj(source, destination, CHUNK_BYTES)
-        except (zipfile.BadZipFile, zlib.error, EOFError, ValueError) as error:
+        except OSError as error:
+            raise TakeImportError(f"{path} could not be extracted to {directory}: {error}") from error
+        except RuntimeError as error:
+            raise TakeImportError(
+                f"{path} is encrypted or uses an unsupported compression; unzip the take and import its directory"
+            ) from error
+        except Exception as error:  # Besides BadZipFile, each decompressor has its own exception type.
             message = f"{path} is damaged in the ZIP"
             if str(path) in (MANIFEST_FILE, FRAMES_FILE):
                 raise TakeImportError(f"{message}; copy the ZIP again") from error
             (directory / path).unlink(missing_ok=True)
             report.warnings.append(f"{message} and was not extracted")
-        except RuntimeError as error:
-            raise TakeImportError(
-                f"{path} is encrypted or uses an unsupported compression; unzip the take and import its directory"
-            ) from error
 
 
 def extract_package(zip_path: Path, parent_directory: Path, rollback: contextlib.ExitStack, report: Report) -> Path:
@@ -327,7 +328,7 @@ def parse_list(name: str, value: object) -> list[Any]:
 
 
 def parse_string(name: str, value: object) -> str:
-    return value if isinstance(value, str) else reject_value(name, value, "a string")
+    return value if isinstance(value, str) and value.isprintable() else reject_value(name, value, "a printable string")
 
 
 def parse_boolean(name: str, value: object) -> bool:
@@ -404,7 +405,7 @@ def parse_manifest(fields: JsonObject) -> Manifest:
         has_audio="audio" in parse_list("streams", fields.get("streams")),
         tracking_gaps=[parse_tracking_gap(gap) for gap in parse_list("trackingGaps", fields.get("trackingGaps"))],
         pose_discontinuities=[parse_frame_index("an item of poseDiscontinuities", item) for item in discontinuities],
-        notes=[parse_string("an item of notes", note) for note in parse_list("notes", fields.get("notes"))],
+        notes=parse_list("notes", fields.get("notes")),
     )
 
 
@@ -522,7 +523,7 @@ def parse_array_header(header: bytes) -> tuple[tuple[int, ...], bool, np.dtype[A
     return np.lib.format.read_array_header_1_0(file)
 
 
-def read_array(directory: Path, path: PurePosixPath, size: tuple[int, int], expected_type: str) -> NDArray[Any]:
+def read_array(directory: Path, path: PurePosixPath, size: tuple[int, int], expected_type: str) -> np.ndarray[Any, Any]:
     content = read_media_file(directory, path)
     data_offset = NPY_PREAMBLE_BYTES + int.from_bytes(content[NPY_PREAMBLE_BYTES - 2 : NPY_PREAMBLE_BYTES], "little")
     try:
@@ -599,19 +600,22 @@ def remove_short_runs(mask: Mask, min_length: int) -> Mask:
     """Return mask without the horizontal runs of fewer than min_length true values."""
     start_count = max(mask.shape[1] - min_length + 1, 0)
     windows = [slice(offset, offset + start_count) for offset in range(min_length)]
-    is_run_start = np.all([mask[:, window] for window in windows], axis=0)
+    is_run_start = functools.reduce(np.logical_and, (mask[:, window] for window in windows))
     result = np.zeros_like(mask)
     for window in windows:
         result[:, window] |= is_run_start
     return result
 
 
-def find_connected_samples(inverse_depth: FloatArray, focal_length: float, stride: int) -> Mask:
+def find_connected_samples(depth: FloatArray, is_confident: Mask, focal_length: float, stride: int) -> Mask:
     """Return whether each sample connects to the next one in its row.
 
     Every pixel between the two is tested, so a large stride detects the same depth edges as stride 1.
     """
-    is_continuous = find_continuous_steps(inverse_depth[::stride], focal_length)
+    row_depths = depth[::stride].astype(np.float32, order="C")
+    with np.errstate(all="ignore"):
+        row_depths[(row_depths <= 0) | ~is_confident[::stride]] = np.nan
+        is_continuous = find_continuous_steps(1 / row_depths, focal_length)
     # Narrow strips are thin objects that the sensor placed somewhere between their depth and the background's.
     is_continuous = remove_short_runs(is_continuous, MIN_SURFACE_STEP_COUNT)
     step_count = is_continuous.shape[1] // stride * stride
@@ -621,11 +625,8 @@ def find_connected_samples(inverse_depth: FloatArray, focal_length: float, strid
 
 def find_surface_cells(depth: FloatArray, is_confident: Mask, intrinsics: Intrinsics, stride: int) -> Mask:
     """Return whether each sample is the top-left corner of a face."""
-    with np.errstate(all="ignore"):
-        inverse_depth = 1 / depth
-        inverse_depth[~is_confident | (depth <= 0)] = np.nan
-        connects_right = find_connected_samples(inverse_depth, intrinsics.fx, stride)
-        connects_down = find_connected_samples(inverse_depth.T, intrinsics.fy, stride).T
+    connects_right = find_connected_samples(depth, is_confident, intrinsics.fx, stride)
+    connects_down = find_connected_samples(depth.T, is_confident.T, intrinsics.fy, stride).T
     is_surface = np.zeros(depth[::stride, ::stride].shape, dtype=bool)
     is_surface[:-1, :-1] = connects_right[:-1] & connects_right[1:] & connects_down[:, :-1] & connects_down[:, 1:]
     return is_surface
@@ -676,15 +677,14 @@ def compute_topology(is_surface: Mask) -> QuadTopology:
 def compute_patch(directory: Path, files: DepthFiles, pose: FloatArray, stride: int, min_confidence: int) -> Patch:
     """Back-project one depth frame. Samples that belong to no face are left out."""
     intrinsics = files.depth_intrinsics
-    depth = read_array(directory, files.depth_path, intrinsics.size, "float16").astype(np.float32)
+    depth = read_array(directory, files.depth_path, intrinsics.size, "float16")
     confidence = read_array(directory, files.confidence_path, intrinsics.size, "uint8")
     is_surface = find_surface_cells(depth, confidence >= min_confidence, intrinsics, stride)
     topology = compute_topology(is_surface)
 
-    sample_rows = topology.vertex_samples // is_surface.shape[1]
-    u = (topology.vertex_samples - sample_rows * is_surface.shape[1]) * stride
-    v = sample_rows * stride
-    z = depth[::stride, ::stride].take(topology.vertex_samples)
+    sample_rows, sample_columns = np.unravel_index(topology.vertex_samples, is_surface.shape)
+    u, v = sample_columns * stride, sample_rows * stride
+    z = depth[v, u].astype(np.float32)
     x = (u.astype(np.float32) - intrinsics.cx) * z / intrinsics.fx
     y = (intrinsics.cy - v.astype(np.float32)) * z / intrinsics.fy
     coordinates = [row[0] * x + row[1] * y - row[2] * z + row[3] for row in pose[:3].tolist()]
@@ -729,6 +729,15 @@ def create_scene(name: str, take: Take) -> bpy.types.Scene:
     return scene
 
 
+def add_root(scene: bpy.types.Scene) -> bpy.types.Object:
+    """Add the parent of the camera and the patches, in a collection that the Outliner lists before the patches."""
+    collection = bpy.data.collections.new("Take")
+    scene.collection.children.link(collection)
+    root = add_object(collection, "Take Origin", None)
+    root.empty_display_size = GIZMO_SIZE_M
+    return root
+
+
 def add_markers(scene: bpy.types.Scene, manifest: Manifest) -> None:
     for first_index, last_index in manifest.tracking_gaps:
         scene.timeline_markers.new(f"Tracking gap {first_index + 1}-{last_index + 1}", frame=first_index + 1)
@@ -738,7 +747,18 @@ def add_markers(scene: bpy.types.Scene, manifest: Manifest) -> None:
 
 def compute_quaternions(poses: FloatArray) -> FloatArray:
     """Return w, x, y, z rows whose signs are continuous, so that interpolation takes the shorter arc."""
-    quaternions = np.array([Matrix(rotation).to_quaternion()[:] for rotation in poses[:, :3, :3].tolist()])
+    (xx, xy, xz), (yx, yy, yz), (zx, zy, zz) = poses[:, :3, :3].transpose(1, 2, 0)
+    # Shepperd's method: each row is a multiple of the quaternion, and the largest diagonal value marks the best one.
+    multiples = np.array(
+        [
+            [1 + xx + yy + zz, zy - yz, xz - zx, yx - xy],
+            [zy - yz, 1 + xx - yy - zz, xy + yx, xz + zx],
+            [xz - zx, xy + yx, 1 - xx + yy - zz, yz + zy],
+            [yx - xy, xz + zx, yz + zy, 1 - xx - yy + zz],
+        ]
+    )
+    quaternions: FloatArray = multiples[multiples.diagonal().argmax(axis=1), :, np.arange(len(poses))]
+    quaternions /= np.linalg.norm(quaternions, axis=1, keepdims=True)
     is_flipped = (quaternions[1:] * quaternions[:-1]).sum(axis=1) < 0
     quaternions[1:] *= np.cumprod(np.where(is_flipped, -1, 1))[:, None]
     return quaternions
@@ -778,7 +798,7 @@ def add_camera(scene: bpy.types.Scene, root: bpy.types.Object, take: Take) -> No
     camera.sensor_width = SENSOR_WIDTH_MM
     camera.clip_start = NEAR_CLIP_M
     camera.display_size = GIZMO_SIZE_M
-    scene.camera = add_object(scene.collection, "Take Camera", camera, root)
+    scene.camera = add_object(root.users_collection[0], "Take Camera", camera, root)
     scene.camera.rotation_mode = "QUATERNION"
 
     poses = compute_camera_poses(take.accepted_frames)
@@ -937,18 +957,32 @@ def add_patches(scene: bpy.types.Scene, root: bpy.types.Object, take: Take, opti
         report.summary.append(f"For fewer, finer patches, pass --patch-interval {suggested_interval}")
 
 
-def show_scene(scene: bpy.types.Scene, has_vertex_colors: bool) -> None:
+def configure_viewport(area: bpy.types.Area, scene: bpy.types.Scene, has_vertex_colors: bool) -> None:
+    viewport = area.spaces.active
+    viewport.camera = scene.camera
+    viewport.region_3d.view_perspective = "CAMERA"
+    # The camera frame covers (sqrt(2) + zoom / 50)² / 4 of the viewport's width, so the default crops a portrait take.
+    image_aspect = scene.render.resolution_x / scene.render.resolution_y
+    width_fraction = VIEWPORT_FILL_FRACTION * min(1, image_aspect * area.height / max(area.width, 1))
+    viewport.region_3d.view_camera_zoom = 50 * (2 * math.sqrt(width_fraction) - math.sqrt(2))
+    if has_vertex_colors:
+        viewport.shading.color_type = "VERTEX"
+        viewport.shading.light = "FLAT"
+        # Outlines would look like cracks wherever two patches overlap.
+        viewport.shading.show_object_outline = False
+
+
+def show_scene(scene: bpy.types.Scene) -> None:
     """Make scene active, and look through its camera in the 3D viewports of every workspace."""
     window = bpy.context.window or bpy.context.window_manager.windows[0]
     window.scene = scene
     scene.view_layers[0].objects.active = scene.camera
-    viewports = [area.spaces.active for screen in bpy.data.screens for area in screen.areas if area.type == "VIEW_3D"]
-    for viewport in viewports:
-        viewport.camera = scene.camera
-        viewport.region_3d.view_perspective = "CAMERA"
-        if has_vertex_colors:
-            viewport.shading.color_type = "VERTEX"
-            viewport.shading.light = "FLAT"
+    scene.camera.select_set(True, view_layer=scene.view_layers[0])
+    has_vertex_colors = any(item.type == "MESH" and item.data.color_attributes for item in scene.objects)
+    for screen in bpy.data.screens:
+        for area in screen.areas:
+            if area.type == "VIEW_3D":
+                configure_viewport(area, scene, has_vertex_colors)
 
 
 def save_file(output_path: Path) -> None:
@@ -969,8 +1003,7 @@ def import_take(options: Options) -> Report:
         report.warnings.append(f"{FRAMES_FILE} has {take.row_count} rows, expected frameCount={manifest.frame_count}")
 
     scene = create_scene(options.input_path.name if options.input_path.is_dir() else options.input_path.stem, take)
-    root = add_object(scene.collection, scene.name, None)
-    root.empty_display_size = GIZMO_SIZE_M
+    root = add_root(scene)
     add_camera(scene, root, take)
     add_markers(scene, manifest)
     add_movie(scene, take, report)
@@ -979,11 +1012,11 @@ def import_take(options: Options) -> Report:
         f"Camera: {len(take.accepted_frames):,} keyframes in {scene.frame_end:,} frames, "
         f"{manifest.resolution[0]}x{manifest.resolution[1]} at {manifest.fps} fps",
         f"Tracking gaps: {len(manifest.tracking_gaps)}, pose discontinuities: {len(manifest.pose_discontinuities)}",
-        *(f"Note: {note}" for note in manifest.notes),
+        *(f"Note: {note!r}" for note in manifest.notes),
     ]
     if options.has_patches:
         add_patches(scene, root, take, options, report)
-    show_scene(scene, has_vertex_colors=options.has_color and len(scene.collection.children) > 0)
+    show_scene(scene)
     if options.output_path:
         save_file(options.output_path)
         report.summary.append(f"Saved {options.output_path}")

@@ -12,9 +12,9 @@ def back_project_pixel(row: JsonObject, u: float, v: float, z: float) -> list[fl
 
 class CameraTest(ImporterTestCase):
     def test_image_corners_reproject_within_a_twentieth_of_a_pixel_in_every_frame(self) -> None:
-        for degrees in ROTATIONS_DEGREES:
-            with self.subTest(degrees=degrees):
-                package = self.extract_fixture(f"depth-{degrees}")
+        for name in ("depth-0", "depth-90", "depth-180", "depth-270", "two-revolutions"):
+            with self.subTest(name):
+                package = self.extract_fixture(name)
                 scene = self.import_scene(package.directory)
                 corners = [(u, v) for u in (0, scene.render.resolution_x) for v in (0, scene.render.resolution_y)]
                 for row in package.read_rows():

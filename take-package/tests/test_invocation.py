@@ -74,7 +74,7 @@ class CommandLineTest(ImporterTestCase):
                 f'Imported scene "irregular" from {package.directory}',
                 "Camera: 57 keyframes in 90 frames, 1280x720 at 30 fps",
                 "Tracking gaps: 2, pose discontinuities: 1",
-                "Note: gps: no fix",
+                "Note: 'gps: no fix'",
                 "Patches: none, because a pose-only take has no measured geometry",
                 "Nothing was saved; pass --output FILE.blend to keep the scene",
             ],
@@ -98,14 +98,26 @@ class CommandLineTest(ImporterTestCase):
         self.assertIn("absent.zip does not exist", process.stderr)
 
 
+def run_text(text: bpy.types.Text) -> None:
+    with bpy.context.temp_override(edit_text=text):
+        bpy.ops.text.run_script()
+
+
 class InteractiveTest(ImporterTestCase):
+    def open_importer_text(self) -> bpy.types.Text:
+        return bpy.data.texts.load(str(self.extract_fixture("depth-0").directory / "import_take.py"))
+
     def test_text_editor_imports_the_directory_of_the_opened_file(self) -> None:
-        text = bpy.data.texts.load(str(self.extract_fixture("depth-0").directory / "import_take.py"))
-
-        with bpy.context.temp_override(edit_text=text):
-            bpy.ops.text.run_script()
-
+        run_text(self.open_importer_text())
         self.assertEqual((get_active_scene().name, len(get_patches(get_active_scene()))), ("depth-0", 20))
+
+    def test_text_editor_resolves_a_path_that_is_relative_to_a_saved_file(self) -> None:
+        text = self.open_importer_text()
+        bpy.ops.wm.save_as_mainfile(filepath=str(self.directory / "project.blend"))
+
+        run_text(text)
+
+        self.assertEqual((text.filepath[:2], get_active_scene().name), ("//", "depth-0"))
 
     def test_error_is_shown_without_quitting_blender(self) -> None:
         main = runpy.run_path(str(IMPORTER_PATH))["main"]

@@ -50,6 +50,10 @@ def read_ply(path: Path) -> tuple[Array, Array]:
     return np.array(vertices[["x", "y", "z"]].tolist()), np.array(vertices[["red", "green", "blue"]].tolist())
 
 
+def read_colmap_records(path: Path) -> list[list[str]]:
+    return [line.split() for line in path.read_text().splitlines() if line]
+
+
 class ExampleTest(ImporterTestCase):
     def run_projection_example(self, package: Package) -> dict[str, Any]:
         """Check the output of each statement, and return the example's variables."""
@@ -113,9 +117,9 @@ class ReconstructionRecipeTest(ImporterTestCase):
     def test_colmap_model_projects_the_marker_onto_its_images(self) -> None:
         package = self.extract_sparse_take()
         run_recipe(package, "export_colmap.py")
-        cameras = np.loadtxt(package.directory / "colmap/sparse/cameras.txt", dtype=str)
-        images = np.loadtxt(package.directory / "colmap/sparse/images.txt", dtype=str)
-        intrinsics_by_id = {camera[0]: camera[4:].astype(float) for camera in cameras}
+        cameras = read_colmap_records(package.directory / "colmap/sparse/cameras.txt")
+        images = read_colmap_records(package.directory / "colmap/sparse/images.txt")
+        intrinsics_by_id = {camera[0]: np.array(camera[4:], dtype=float) for camera in cameras}
 
         self.assertEqual(len(images), 9)
         for _, *pose_fields, camera_id, name in images:
