@@ -40,7 +40,7 @@ export async function createBrowserServices(scenarioName: string): Promise<Servi
         ...device.services,
         thumbnails: createBrowserThumbnails(fileSystem),
         CapturePreview: createSamplePreview(createObjectUri(recording.readFile(MOVIE_FILE))),
-        getFileUri: (path) => createObjectUri(fileSystem.readBytes(path)),
+        getFileUri: (path) => createObjectUri(fileSystem.exists(path) ? fileSystem.readBytes(path) : new Uint8Array()),
         shareZip: async (zipPath) => downloadFile(fileSystem, zipPath),
         openUrl: async (url) => window.open(url),
     };

@@ -7,7 +7,7 @@ import type { PermissionStatus, Services } from '@/services/services';
 const STORAGE_KEY = 'settings';
 
 /** A missing or invalid field takes its default and leaves the others as they are. */
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
     micEnabled: z.boolean().catch(false),
     motionEnabled: z.boolean().catch(false),
     gpsEnabled: z.boolean().catch(false),
