@@ -40,7 +40,7 @@ export const lightPalette: Palette = {
     textSecondary: '#485866',
     glyph: '#75828C',
     accent: '#D99012',
-    accentText: '#8A5300',
+    accentText: '#955A00',
     accentTint: 'rgba(217, 144, 18, 0.12)',
     onAccent: '#080A0B',
     success: '#0F6F3E',
