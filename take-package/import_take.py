@@ -16,6 +16,7 @@ import math
 import shutil
 import sys
 import time
+import traceback
 import zipfile
 import zlib
 from collections.abc import Collection, Iterable, Iterator, Sequence
@@ -56,7 +57,6 @@ SENSOR_WIDTH_MM = 36.0
 NEAR_CLIP_M = 0.01
 GIZMO_SIZE_M = 0.2
 VIEWPORT_FILL_FRACTION = 0.8
-MAX_NAME_BYTES = 63
 COLOR_ATTRIBUTE = "Color"
 MISSING_COLOR = (0.5, 0.5, 0.5, 1.0)
 
@@ -711,8 +711,7 @@ def add_object(collection: bpy.types.Collection, name: str, data: Any, parent: A
 
 
 def create_scene(name: str, take: Take) -> bpy.types.Scene:
-    # Blender cuts a long name at a byte count, which can split a character.
-    scene = bpy.data.scenes.new(name.encode(errors="replace")[:MAX_NAME_BYTES].decode(errors="ignore"))
+    scene = bpy.data.scenes.new(name)
     scene.frame_start = 1
     scene.frame_end = take.manifest.frame_count
     scene.view_settings.view_transform = "Standard"
@@ -1102,6 +1101,12 @@ def main(is_interactive: bool) -> None:
         if not is_interactive:
             sys.exit(1)
         show_popup([f"Error: {error}"], "ERROR")
+    except Exception:
+        if is_interactive:
+            raise
+        # Blender would report an uncaught exception with exit code 0.
+        traceback.print_exc()
+        sys.exit(1)
     else:
         print("\n".join(lines), flush=True)
         if is_interactive:

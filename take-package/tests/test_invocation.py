@@ -97,6 +97,12 @@ class CommandLineTest(ImporterTestCase):
         self.assertEqual(process.returncode, 1)
         self.assertIn("absent.zip does not exist", process.stderr)
 
+    def test_unexpected_exception_gives_exit_code_1(self) -> None:
+        with mock.patch("shutil.disk_usage", side_effect=MemoryError):
+            result = run_importer(self.copy_fixture("irregular"))
+
+        self.assertEqual((result.exit_code, result.stderr.splitlines()[-1]), (1, "MemoryError"))
+
 
 def run_text(text: bpy.types.Text) -> None:
     with bpy.context.temp_override(edit_text=text):

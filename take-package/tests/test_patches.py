@@ -94,6 +94,15 @@ class EdgeFilterTest(ImporterTestCase):
         mesh = self.import_depth_profile(np.interp(np.arange(DEPTH_WIDTH), [70, 74], [1.0, 1.2]))
         self.assertEqual(len(mesh.vertices), DEPTH_HEIGHT * (DEPTH_WIDTH - 3))
 
+    def test_edge_in_front_of_a_grazing_plane_is_open_on_either_side(self) -> None:
+        # The step at the edge is 5 pixel widths, and the plane behind it continues with similar steps.
+        column_depths = 1 / np.interp(np.arange(DEPTH_WIDTH), [133, 134, 143], [1, 0.95, 0.68])
+        for direction in (1, -1):
+            with self.subTest(direction=direction):
+                mesh = self.import_depth_profile(column_depths[::direction])
+                # The Euler characteristic of a mesh without holes is its number of separate parts.
+                self.assertEqual(len(mesh.vertices) - len(mesh.edges) + len(mesh.polygons), 2)
+
     def test_narrow_floating_strip_is_left_out(self) -> None:
         column_depths = np.full(DEPTH_WIDTH, 2.0)
         column_depths[70:73] = 1.5

@@ -44,6 +44,14 @@ class TimelineTest(ImporterTestCase):
         self.assertEqual((render.fps, render.fps_base), (30, 1))
         self.assertEqual((scene.frame_start, scene.frame_end), (1, 305))
 
+    def test_movie_is_shown_opaque_and_without_tone_mapping(self) -> None:
+        scene = self.import_fixture("irregular")
+        camera = scene.camera.data
+        background = camera.background_images[0]
+
+        self.assertEqual((camera.show_background_images, background.source, background.alpha), (True, "MOVIE_CLIP", 1))
+        self.assertEqual(scene.view_settings.view_transform, "Standard")
+
     def test_background_shows_image_n_at_frame_n_plus_one(self) -> None:
         scene = self.import_fixture("pose-only-10s")
         frame_indices = [0, 1, 29, 30, 304, 151]
