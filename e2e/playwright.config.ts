@@ -6,7 +6,9 @@ const PORT = 8097;
 const SERVER_URL = `http://localhost:${PORT}`;
 
 function findChromium(): string {
-    const candidatePaths = (process.env.PATH ?? '').split(delimiter).map((directory) => join(directory, 'chromium'));
+    const candidatePaths = (process.env.PATH ?? '')
+        .split(delimiter)
+        .map((directory: string) => join(directory, 'chromium'));
     const path = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
     if (path === undefined) {
         throw new Error('chromium is not on PATH; set CHROMIUM_PATH to a Chromium or Chrome executable');

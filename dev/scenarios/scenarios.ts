@@ -32,13 +32,18 @@ function runMidTake(action: ConfigureDevice): ConfigureDevice {
     return (device) => device.engine.on('takeStarted', () => setTimeout(() => action(device), MID_TAKE_S * 1000));
 }
 
-/** Makes the next call of a file system operation fail. */
+/** Makes a file system operation fail the first time that it concerns `Takes/`. */
 function failOnce({ fileSystem }: FakeDevice, operation: 'move' | 'listNames'): void {
-    const original = fileSystem[operation];
-    fileSystem[operation] = (): Promise<never> => {
-        Object.assign(fileSystem, { [operation]: original });
+    const original: (...paths: [string, string]) => Promise<unknown> = fileSystem[operation].bind(fileSystem);
+    const replaceOperation = (implementation: typeof original): void =>
+        void Object.assign(fileSystem, { [operation]: implementation });
+    replaceOperation((...paths) => {
+        if (!paths.some((path) => path.startsWith('Takes'))) {
+            return original(...paths);
+        }
+        replaceOperation(original);
         return Promise.reject(new Error(`${operation} is set to fail`));
-    };
+    });
 }
 
 const LIMITED_TRACKING_SCENARIOS = trackingReasonSchema.options.map((reason): [string, Scenario] => [

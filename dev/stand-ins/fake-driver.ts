@@ -82,6 +82,10 @@ export class FakeDriver implements CaptureDriver {
         void this.endRecording('requested');
     }
 
+    async getFreeBytes(): Promise<number> {
+        return this.fileSystem.freeBytes;
+    }
+
     async readMovieInfo(moviePath: string): Promise<MovieInfo> {
         await this.runStep('readMovieInfo');
         return readUnfinishedMovie(this.fileSystem, this.fileSystem.getRelativePath(moviePath));

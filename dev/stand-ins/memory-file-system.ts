@@ -38,10 +38,6 @@ export class MemoryFileSystem implements FileSystem {
         return absolutePath.slice(ROOT_PREFIX.length);
     }
 
-    async getFreeBytes(): Promise<number> {
-        return this.freeBytes;
-    }
-
     exists(path: string): boolean {
         return this.findEntry(path) !== undefined;
     }

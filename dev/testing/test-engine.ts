@@ -86,6 +86,11 @@ export function failChanges(fileSystem: MemoryFileSystem, suffix: string) {
     };
 }
 
+export function failListing(fileSystem: MemoryFileSystem, failingPath: string) {
+    const listNames = fileSystem.listNames.bind(fileSystem);
+    fileSystem.listNames = (path) => (path === failingPath ? Promise.reject(new Error('I/O error')) : listNames(path));
+}
+
 function cloneDirectory(directory: MemoryDirectory): MemoryDirectory {
     return new Map(
         [...directory].map(([name, entry]) => [

@@ -1,12 +1,6 @@
 import type { FileSystem } from '@capture-engine';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
-import {
-    deleteAsync,
-    getFreeDiskStorageAsync,
-    getInfoAsync,
-    moveAsync,
-    readDirectoryAsync,
-} from 'expo-file-system/legacy';
+import { deleteAsync, getInfoAsync, moveAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 // The legacy API is used where the current one blocks the JavaScript thread: a 30-minute depth take has 54,000 files.
 
@@ -31,9 +25,6 @@ function withHandle<Result>(path: string, mode: FileMode, operation: (handle: Fi
 
 export const deviceFileSystem: FileSystem = {
     getAbsolutePath: (path) => DOCUMENTS_PATH + path,
-
-    // `Paths.availableDiskSpace` counts reserved space on Android and omits purgeable space on iOS.
-    getFreeBytes: getFreeDiskStorageAsync,
 
     exists: (path) => Paths.info(getFileUri(path)).exists,
 

@@ -82,7 +82,7 @@ export function createSessionStore(
                     const session = await engine.startSession({ preferredLens, isDepthEnabled: depthEnabled });
                     if (request === currentRequest) {
                         set({ session, isRunning: true });
-                        set({ storageStatus: await engine.getStorageStatus(session) });
+                        set({ storageStatus: await engine.getStorageStatus(session).catch(() => null) });
                     }
                 } catch (error) {
                     handleFailure(error);

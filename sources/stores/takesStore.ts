@@ -62,6 +62,7 @@ export function createTakesStore(services: Services, library: TakeLibrary): Stor
 
             async exportTake(takeId) {
                 setExportStatus(takeId, {});
+                await get().refreshTakes();
                 try {
                     await services.keepAwakeDuring(
                         library.exports.exportTake(takeId, (progress) => setExportStatus(takeId, { progress })),

@@ -1,3 +1,5 @@
+import { failListing } from '@dev/testing/test-engine';
+
 import { copyDirectory, launchLibrary, relaunchLibrary } from './testing/testLibrary';
 
 async function launchWithExportedTake(title = 'Chair') {
@@ -94,14 +96,15 @@ describe('the index', () => {
 
     test('keeps every take when the takes directory cannot be listed', async () => {
         const { library, fileSystem, getTitles } = await launchWithExportedTake();
-        jest.spyOn(fileSystem, 'listNames').mockRejectedValue(new Error('I/O error'));
+        failListing(fileSystem, 'Takes');
         await expect(library.refreshTakes()).rejects.toThrow('I/O error');
         expect(getTitles()).toEqual(['Chair']);
     });
 
-    test('keeps a take whose manifest has become unreadable', async () => {
+    test('keeps a take whose manifest cannot be read', async () => {
         const { library, fileSystem, getTitles } = await launchWithExportedTake();
-        fileSystem.writeText('Takes/Chair/manifest.json', '{');
+        jest.spyOn(fileSystem, 'getFileInfo').mockReturnValueOnce(null);
+        jest.spyOn(fileSystem, 'readText').mockRejectedValue(new Error('I/O error'));
         await library.refreshTakes();
         expect(getTitles()).toEqual(['Chair']);
     });

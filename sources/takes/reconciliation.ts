@@ -27,16 +27,16 @@ async function scanDisk(storage: TakeStorage, takes: Take[]): Promise<DiskScan> 
 
     for (const { directoryPath, manifestModifiedAtMs } of await storage.listDirectories()) {
         const take = takesByPath.get(directoryPath.normalize('NFC'));
-        const isManifestNew = manifestModifiedAtMs !== null && manifestModifiedAtMs !== take?.manifestModifiedAtMs;
-        // A directory with an unreadable manifest stays as it is: indexed if it was, and otherwise not a take.
-        const stored = isManifestNew ? await storage.readTake(directoryPath).catch(() => null) : null;
-        if (stored !== null && stored.manifest.takeId !== take?.manifestTakeId) {
-            scan.newPackages.push(stored);
-        } else if (take !== undefined) {
+        const isUnchanged = manifestModifiedAtMs === (take?.manifestModifiedAtMs ?? null);
+        // Undefined if nothing new is known, which includes a read error. Null if the directory is not a take.
+        const stored = isUnchanged ? undefined : await storage.readTake(directoryPath).catch(() => undefined);
+        if (take && (stored === undefined || stored?.manifest.takeId === take.manifestTakeId)) {
             scan.missingIds.delete(take.id);
-            if (stored !== null) {
+            if (stored) {
                 scan.changedPackages.set(take.id, stored);
             }
+        } else if (stored) {
+            scan.newPackages.push(stored);
         }
     }
     return scan;

@@ -150,6 +150,43 @@ describe('deleting', () => {
         },
     );
 
+    test("keeps the user's directory that has taken the take's former name", async () => {
+        const { library, fileSystem, addTake } = await launchLibrary();
+        const takeId = await addTake('Chair');
+        await fileSystem.move('Takes/Chair', 'Takes/Chair raw');
+        fileSystem.createDirectory('Takes/Chair');
+        fileSystem.writeText('Takes/Chair/README.md', "the user's notes");
+        await library.deleteTake(takeId);
+        expect(await listFiles(fileSystem)).toEqual(['Takes/Chair/README.md']);
+    });
+
+    test("around a user's file is finished after a termination", async () => {
+        const app = await launchLibrary();
+        const takeId = await app.addTake('Chair');
+        app.fileSystem.writeText('Takes/Chair/scene.blend', "the user's work");
+        let terminatedDevice = cloneDevice(app);
+        app.fileSystem.beforeChange = (path) => {
+            if (path.endsWith('movie.mov')) {
+                terminatedDevice = cloneDevice(app);
+            }
+        };
+        await app.library.deleteTake(takeId);
+
+        const { fileSystem } = await launchLibrary(terminatedDevice);
+
+        expect(await listFiles(fileSystem)).toEqual(['Takes/Chair/scene.blend']);
+    });
+
+    test('a file that cannot be removed does not block other takes', async () => {
+        jest.spyOn(console, 'warn').mockImplementation(() => {});
+        const { library, fileSystem, addTake, getTitles } = await launchLibrary();
+        const [chairId, benchId] = [await addTake('Chair'), await addTake('Bench')];
+        failChanges(fileSystem, 'movie.mov');
+        await library.deleteTake(chairId).catch(() => {});
+        await library.renameTake(benchId, 'Sofa');
+        expect(getTitles()).toEqual(['Sofa']);
+    });
+
     test('keeps a duplicate of the take', async () => {
         const { library, fileSystem, addTake } = await launchLibrary();
         const takeId = await addTake('Chair');

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -21,12 +22,13 @@ interface DialogProps extends PropsWithChildren {
 /** A card over a backdrop, above the keyboard, with Cancel and one action. Android's Back cancels it. */
 export function Dialog({ title, action, isVisible, onCancel, onShow, children }: DialogProps): ReactNode {
     const insets = useSafeAreaInsets();
+    const isMotionReduced = useReducedMotion();
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType="fade"
+            animationType={isMotionReduced ? 'none' : 'fade'}
             supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
             visible={isVisible}
             onRequestClose={onCancel}

@@ -55,7 +55,7 @@ export function Viewfinder({ isLandscape, previewSize }: CaptureLayout): ReactNo
                 <CapturePreview
                     accessible
                     role="img"
-                    aria-label={text.capture.preview}
+                    accessibilityLabel={text.capture.preview}
                     style={NativeStyleSheet.absoluteFill}
                 />
                 <PreviewStateOverlay />

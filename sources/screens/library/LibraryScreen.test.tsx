@@ -1,7 +1,7 @@
 import { NOTES } from '@capture-engine';
 import { seedLargeLibrary, seedTake, seedTerminatedTake } from '@dev/scenarios/seeding';
 import { createFakeDevice } from '@dev/stand-ins/fake-device';
-import { failChanges, suspendStep } from '@dev/testing/test-engine';
+import { failChanges, failListing, suspendStep } from '@dev/testing/test-engine';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
@@ -36,7 +36,7 @@ describe('without takes', () => {
 
     test('a read error is not shown as an empty library', async () => {
         const device = createFakeDevice();
-        jest.spyOn(device.fileSystem, 'listNames').mockRejectedValue(new Error('I/O error'));
+        failListing(device.fileSystem, 'Takes');
         await openLibrary(device);
         expect(screen.getByText('Couldn’t load your takes')).toBeVisible();
     });

@@ -16,42 +16,38 @@ import { TakePlayer } from './TakePlayer';
 const MAX_PLAYER_HEIGHT_RATIO = 0.38;
 const MAX_SPLIT_WIDTH = 1.5 * sizes.maxContentWidth;
 
-function StackedLayout({ take }: { take: Take }): ReactNode {
+/**
+ * The player, facts and export controls of a take that can be used. In landscape the facts move beside the player.
+ * The player keeps its position in the tree, so that turning the device does not end playback.
+ */
+export function CompleteTake({ take }: { take: Take }): ReactNode {
     const { width, height } = useWindowDimensions();
-    const { paddingHorizontal, paddingBottom } = useContentPadding();
-    const playerSize = fitRectangle(
-        take.width / take.height,
-        width - 2 * paddingHorizontal,
-        height * MAX_PLAYER_HEIGHT_RATIO,
-    );
-    return (
-        <>
-            <ScrollView contentContainerStyle={[styles.scrollContent, { paddingHorizontal }]}>
-                <TakePlayer take={take} size={playerSize} />
-                <TakeFacts take={take} />
-            </ScrollView>
-            <View style={[styles.footer, { paddingHorizontal, paddingBottom }]}>
-                <ExportControls take={take} />
-            </View>
-        </>
-    );
-}
+    const headerHeight = useHeaderHeight();
+    const isSplit = width > height;
+    const { paddingHorizontal, paddingBottom } = useContentPadding(isSplit ? MAX_SPLIT_WIDTH : sizes.maxContentWidth);
 
-function SplitLayout({ take }: { take: Take }): ReactNode {
-    const { width, height } = useWindowDimensions();
-    const padding = useContentPadding(MAX_SPLIT_WIDTH);
-    const contentHeight = height - useHeaderHeight() - padding.paddingBottom;
-    const playerSize = fitRectangle(take.width / take.height, width / 2 - padding.paddingHorizontal, contentHeight);
+    const aspectRatio = take.width / take.height;
+    const playerSize = isSplit
+        ? fitRectangle(aspectRatio, width / 2 - paddingHorizontal, height - headerHeight - paddingBottom)
+        : fitRectangle(aspectRatio, width - 2 * paddingHorizontal, height * MAX_PLAYER_HEIGHT_RATIO);
+    const stackedPadding = !isSplit && { paddingHorizontal };
     return (
-        <View style={[styles.columns, padding]}>
-            <View>
+        <View style={[styles.fill, isSplit && styles.columns, isSplit && { paddingHorizontal }]}>
+            <ScrollView
+                style={isSplit && styles.playerColumn}
+                scrollEnabled={!isSplit}
+                contentContainerStyle={stackedPadding}
+            >
                 <TakePlayer take={take} size={playerSize} />
-            </View>
-            <View style={styles.factsColumn}>
-                <ScrollView contentContainerStyle={styles.scrollContent}>
-                    <TakeFacts take={take} />
-                </ScrollView>
-                <View style={styles.footer}>
+                {!isSplit && <TakeFacts take={take} />}
+            </ScrollView>
+            <View style={isSplit && styles.fill}>
+                {isSplit && (
+                    <ScrollView>
+                        <TakeFacts take={take} />
+                    </ScrollView>
+                )}
+                <View style={[styles.footer, stackedPadding, { paddingBottom }]}>
                     <ExportControls take={take} />
                 </View>
             </View>
@@ -59,15 +55,9 @@ function SplitLayout({ take }: { take: Take }): ReactNode {
     );
 }
 
-/** The player, facts and export controls of a take that can be used. */
-export function CompleteTake({ take }: { take: Take }): ReactNode {
-    const { width, height } = useWindowDimensions();
-    return width > height ? <SplitLayout take={take} /> : <StackedLayout take={take} />;
-}
-
 const styles = StyleSheet.create((theme) => ({
-    scrollContent: { gap: spacing.md, paddingBottom: spacing.xl },
+    fill: { flex: 1 },
+    columns: { flexDirection: 'row', gap: spacing.xl },
+    playerColumn: { flexGrow: 0, flexShrink: 0 },
     footer: { paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: theme.colors.border },
-    columns: { flex: 1, flexDirection: 'row', gap: spacing.xl },
-    factsColumn: { flex: 1 },
 }));

@@ -2,10 +2,10 @@ import { NOTES } from '@capture-engine';
 import { failChanges, NO_SENSORS } from '@dev/testing/test-engine';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { openTake } from '@/testing/openTake';
-import { getButton, launchApp, pressButton, recordTake, runInBackground } from '@/testing/testApp';
+import { getButton, launchApp, pressButton, recordTake, runAndSettle, runInBackground } from '@/testing/testApp';
 
 describe('the player', () => {
     test("plays the take's movie with native controls", async () => {
@@ -15,6 +15,15 @@ describe('the player', () => {
             nativeControls: true,
             player: { uri: 'file:///documents/Takes/Chair/movie.mov' },
         });
+    });
+
+    test('keeps playing when the device is turned', async () => {
+        await openTake();
+        await pressButton('Play video');
+        const window = Dimensions.get('window');
+        await runAndSettle(() => Dimensions.set({ window: { ...window, width: window.height, height: window.width } }));
+        await runAndSettle(() => Dimensions.set({ window }));
+        expect(screen.getByLabelText('Video')).toBeVisible();
     });
 
     test('says when the movie cannot be played', async () => {

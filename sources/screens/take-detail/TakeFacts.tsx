@@ -56,7 +56,7 @@ export function TakeFacts({ take }: { take: Take }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    sections: { gap: spacing.xl },
+    sections: { gap: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.xl },
     summary: { gap: spacing.md },
     captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
     caption: { flex: 1 },

@@ -37,7 +37,7 @@ function MovieView({ moviePath, size }: { moviePath: string; size: ImageSize }):
     }
     return (
         <VideoView
-            aria-label={text.takeDetail.video}
+            accessibilityLabel={text.takeDetail.video}
             player={player}
             nativeControls
             surfaceType="textureView"
