@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/Button';
@@ -15,12 +15,18 @@ import { ExportProgress } from './ExportProgress';
 import { ShareControls } from './ShareControls';
 import { describeExportError } from './takeDescriptions';
 
+/** With large text the message scrolls, so that Try Again stays on the screen. */
+const MAX_MESSAGE_HEIGHT_RATIO = 0.4;
+
 function ExportFailure({ message, onRetry }: { message: string; onRetry(): void }): ReactNode {
+    const { height } = useWindowDimensions();
     useAnnouncement(message);
     return (
         <View style={styles.failure}>
             <Card>
-                <Notice title={text.takeDetail.exportFailed} message={message} />
+                <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * MAX_MESSAGE_HEIGHT_RATIO }}>
+                    <Notice title={text.takeDetail.exportFailed} message={message} />
+                </ScrollView>
             </Card>
             <Button icon="refresh" label={text.common.tryAgain} onPress={onRetry} />
         </View>
