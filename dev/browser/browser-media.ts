@@ -18,10 +18,10 @@ export function downloadFile(fileSystem: MemoryFileSystem, path: string): void {
     URL.revokeObjectURL(link.href);
 }
 
-/** Uses the middle frame, because every take from the sample starts with the same one. */
+/** Uses the middle keyframe, because every take from the sample starts with the same one. */
 async function renderThumbnail(movie: Uint8Array): Promise<string> {
     const track = await openMovie(movie).getPrimaryVideoTrack();
-    const frame = track && (await new CanvasSink(track).getCanvas((await track.computeDuration()) / 2));
+    const frame = track && (await new CanvasSink(track).getCanvas(Math.floor((await track.computeDuration()) / 2)));
     if (!(frame?.canvas instanceof HTMLCanvasElement)) {
         throw new Error('The movie has no frame');
     }
