@@ -813,9 +813,6 @@ def add_camera(scene: bpy.types.Scene, root: bpy.types.Object, take: Take) -> No
         "shift_y": (cy - (height - 1) / 2) * pixel_aspect / width,
     }
     animate_properties(camera, take, lens_values)
-    # Until a new scene's view layer is updated, frame_set does not write animated values back to its objects.
-    scene.view_layers[0].update()
-    scene.frame_set(take.accepted_frames[0].frame_index + 1)
 
 
 def load_movie_clip(directory: Path) -> bpy.types.MovieClip:
@@ -956,6 +953,17 @@ def add_patches(scene: bpy.types.Scene, root: bpy.types.Object, take: Take, opti
         report.summary.append(f"For fewer, finer patches, pass --patch-interval {suggested_interval}")
 
 
+def activate_scene(scene: bpy.types.Scene, frame: int) -> None:
+    window = bpy.context.window or bpy.context.window_manager.windows[0]
+    window.scene = scene
+    view_layer = scene.view_layers[0]
+    view_layer.objects.active = scene.camera
+    scene.camera.select_set(True, view_layer=view_layer)
+    # Until a new scene's view layer is updated, frame_set does not write animated values back to its objects.
+    view_layer.update()
+    scene.frame_set(frame)
+
+
 def configure_viewport(area: bpy.types.Area, scene: bpy.types.Scene, has_vertex_colors: bool) -> None:
     viewport = area.spaces.active
     viewport.camera = scene.camera
@@ -971,12 +979,8 @@ def configure_viewport(area: bpy.types.Area, scene: bpy.types.Scene, has_vertex_
         viewport.shading.show_object_outline = False
 
 
-def show_scene(scene: bpy.types.Scene) -> None:
-    """Make scene active, and look through its camera in the 3D viewports of every workspace."""
-    window = bpy.context.window or bpy.context.window_manager.windows[0]
-    window.scene = scene
-    scene.view_layers[0].objects.active = scene.camera
-    scene.camera.select_set(True, view_layer=scene.view_layers[0])
+def configure_viewports(scene: bpy.types.Scene) -> None:
+    """Look through the scene's camera in the 3D viewports of every workspace."""
     has_vertex_colors = any(item.type == "MESH" and item.data.color_attributes for item in scene.objects)
     for screen in bpy.data.screens:
         for area in screen.areas:
@@ -984,9 +988,11 @@ def show_scene(scene: bpy.types.Scene) -> None:
                 configure_viewport(area, scene, has_vertex_colors)
 
 
-def save_file(output_path: Path) -> None:
+def save_file(output_path: Path, previous_scene: bpy.types.Scene) -> None:
     try:
-        bpy.ops.wm.save_as_mainfile(filepath=str(output_path), relative_remap=True)
+        # An operator first evaluates the context's scene. The file still opens with the window's scene.
+        with bpy.context.temp_override(scene=previous_scene, view_layer=previous_scene.view_layers[0]):
+            bpy.ops.wm.save_as_mainfile(filepath=str(output_path), relative_remap=True)
     except RuntimeError as error:
         raise TakeImportError(f"{output_path} could not be saved: {str(error).splitlines()[0]}") from error
 
@@ -1013,11 +1019,15 @@ def import_take(options: Options) -> Report:
         f"Tracking gaps: {len(manifest.tracking_gaps)}, pose discontinuities: {len(manifest.pose_discontinuities)}",
         *(f"Note: {note!r}" for note in manifest.notes),
     ]
+    # Evaluating a scene copies its meshes, which doubles the memory use of Blender 3.4. So the scene is activated
+    # before it has patches, and saved without another evaluation.
+    previous_scene = bpy.context.scene
+    activate_scene(scene, frame=take.accepted_frames[0].frame_index + 1)
     if options.has_patches:
         add_patches(scene, root, take, options, report)
-    show_scene(scene)
+    configure_viewports(scene)
     if options.output_path:
-        save_file(options.output_path)
+        save_file(options.output_path, previous_scene)
         report.summary.append(f"Saved {options.output_path}")
     elif bpy.app.background:
         report.summary.append("Nothing was saved; pass --output FILE.blend to keep the scene")
