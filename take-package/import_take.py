@@ -56,6 +56,7 @@ MIN_SURFACE_STEP_COUNT = 3
 SENSOR_WIDTH_MM = 36.0
 NEAR_CLIP_M = 0.01
 GIZMO_SIZE_M = 0.2
+ORBIT_DISTANCE_M = 2.0
 VIEWPORT_FILL_FRACTION = 0.8
 COLOR_ATTRIBUTE = "Color"
 MISSING_COLOR = (0.5, 0.5, 0.5, 1.0)
@@ -968,6 +969,7 @@ def configure_viewport(area: bpy.types.Area, scene: bpy.types.Scene, has_vertex_
     viewport = area.spaces.active
     viewport.camera = scene.camera
     viewport.region_3d.view_perspective = "CAMERA"
+    viewport.region_3d.view_distance = ORBIT_DISTANCE_M
     # The camera frame covers (sqrt(2) + zoom / 50)² / 4 of the viewport's width, so the default crops a portrait take.
     image_aspect = scene.render.resolution_x / scene.render.resolution_y
     width_fraction = VIEWPORT_FILL_FRACTION * min(1, image_aspect * area.height / max(area.width, 1))
