@@ -1,4 +1,4 @@
-import { IMPORTER_FILE, README_FILE, type BundledFiles, type TakeOptions } from '@capture-engine';
+import { IMPORTER_FILE, MANIFEST_FILE, README_FILE, type BundledFiles, type TakeOptions } from '@capture-engine';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -15,8 +15,16 @@ async function loadBundledFiles(): Promise<BundledFiles> {
     };
 }
 
-/** Records `frameCount` frames of `source` through the production engine in Node, and returns the exported ZIP. */
-export async function recordZip(source: SampleSource, frameCount: number, options: TakeOptions): Promise<Uint8Array> {
+/**
+ * Records `frameCount` frames of `source` through the production engine in Node, and returns the exported ZIP.
+ * `sourceNotes` are added to the manifest, because no sample can tell the engine about them.
+ */
+export async function recordZip(
+    source: SampleSource,
+    frameCount: number,
+    options: TakeOptions,
+    sourceNotes: string[] = [],
+): Promise<Uint8Array> {
     const { engine, driver, fileSystem } = createFakeCaptureEngine({ source, loadBundledFiles });
     await engine.loadCapabilities();
     await engine.startSession({ preferredLens: source.format.lens, isDepthEnabled: true });
@@ -27,6 +35,11 @@ export async function recordZip(source: SampleSource, frameCount: number, option
     if (result.outcome !== 'stored') {
         throw result.outcome === 'failed' ? result.error : new Error(`frameCount=${frameCount} is under 2 s`);
     }
-    const zip = await engine.zipTake(result.take.directoryPath);
+    const { directoryPath, manifest } = result.take;
+    const notes = [...new Set([...sourceNotes, ...manifest.notes])];
+    if (notes.length > manifest.notes.length) {
+        fileSystem.writeText(`${directoryPath}/${MANIFEST_FILE}`, JSON.stringify({ ...manifest, notes }, null, 2));
+    }
+    const zip = await engine.zipTake(directoryPath);
     return fileSystem.readBytes(zip.path);
 }

@@ -18,7 +18,8 @@ async function replayPackage(paths: string[]): Promise<void> {
     const recordedPackage = readZippedPackage(await readFile(inputPath));
     const { frames, manifest } = recordedPackage;
     const options = { ...manifest.options, mic: manifest.streams.includes('audio') };
-    await writeFile(outputPath, await recordZip(createReplaySource(recordedPackage), frames.length, options));
+    const zip = await recordZip(createReplaySource(recordedPackage), frames.length, options, manifest.notes);
+    await writeFile(outputPath, zip);
     console.log(`Replayed ${frames.length} frames into ${outputPath}`);
 }
 
