@@ -20,7 +20,6 @@ export const darkPalette = {
     success: '#50C878',
     danger: '#EF3D3D',
     dangerText: '#FF7A72',
-    dangerTint: 'rgba(239, 61, 61, 0.13)',
     onDanger: '#080A0B',
     knob: '#FFFFFF',
 };
@@ -46,7 +45,6 @@ export const lightPalette: Palette = {
     success: '#0F6F3E',
     danger: '#BE332C',
     dangerText: '#BE332C',
-    dangerTint: 'rgba(190, 51, 44, 0.08)',
     onDanger: '#FFFFFF',
     knob: '#FFFFFF',
 };
