@@ -114,7 +114,7 @@ test('11: a swiped and deleted take is gone, also after a reload', async ({ app,
     await expect(page.getByText('No takes yet')).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
 
-    await page.reload();
+    await app.reloadPage();
     await app.pressButton('Library');
     await expect(page.getByText('No takes yet')).toBeVisible();
 });
@@ -151,7 +151,7 @@ test('a take plays after a reload', async ({ app, page }) => {
     await app.recordTake(2);
     await expect(app.getButton('Play video').locator('img')).toBeVisible();
 
-    await page.reload();
+    await app.reloadPage();
     await app.pressButton('Library');
     await page.getByText('Take 1').click();
     await app.pressButton('Play video');

@@ -15,6 +15,17 @@ class AppPage {
         await this.pressButton('Continue');
     }
 
+    /** A reload aborts pending IndexedDB writes. A read waits for them. */
+    async reloadPage() {
+        await this.page.evaluate(async () => {
+            const waitForResult = <Result>(request: IDBRequest<Result>) =>
+                new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+            const database = await waitForResult(indexedDB.open('keyval-store'));
+            await waitForResult(database.transaction('keyval').objectStore('keyval').count());
+        });
+        await this.page.reload();
+    }
+
     getButton(name: string) {
         return this.page.getByRole('button', { name, exact: true });
     }

@@ -22,9 +22,9 @@ export async function persistDevice(
     namespace: string,
 ): Promise<void> {
     const saveFiles = await restoreMap(`${namespace}/files`, fileSystem.root);
-    // Each save copies every file, so the hidden directories of a recording or an export do not cause one.
+    // Each save copies every file, so a recording or an export in progress does not cause one.
     fileSystem.beforeChange = (path) => {
-        if (!path.startsWith('.')) {
+        if (!/^\.(recordings|exports)/.test(path)) {
             saveFiles();
         }
     };
