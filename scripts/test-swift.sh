@@ -3,4 +3,4 @@
 # Needs Swift, the zlib headers, unzip, and python3 with NumPy.
 set -eu
 
-exec swift test --package-path "$(dirname "$0")/../modules/capture-engine/ios/Core" "$@"
+exec swift test --disable-swift-testing --package-path "$(dirname "$0")/../modules/capture-engine/ios/Core" "$@"
