@@ -12,9 +12,9 @@ import {
 import { TakeLibrary } from '@/takes/takeLibrary';
 
 import type { FakeDevice } from '../stand-ins/fake-device';
+import { ALL_SENSORS } from '../stand-ins/take-options';
 
 const HOUR_MS = 3_600_000;
-const ALL_SENSORS: TakeOptions = { mic: true, motion: true, gps: true };
 
 export interface TakeSeed {
     title: string;

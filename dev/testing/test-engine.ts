@@ -1,13 +1,13 @@
-import type { TakeOptions, TakeRequest, TakeResult } from '@capture-engine';
+import type { TakeRequest, TakeResult } from '@capture-engine';
 import { randomUUID } from 'node:crypto';
 
 import { createFakeCaptureEngine, type FakeEngineOptions } from '../fake-capture-engine';
 import type { DriverStep, FakeDriver } from '../stand-ins/fake-driver';
 import { MemoryFileSystem, type MemoryDirectory } from '../stand-ins/memory-file-system';
 import { readPackage, readZippedPackage } from '../stand-ins/recorded-package';
+import { ALL_SENSORS, NO_SENSORS } from '../stand-ins/take-options';
 
-export const NO_SENSORS: TakeOptions = { mic: false, motion: false, gps: false };
-export const ALL_SENSORS: TakeOptions = { mic: true, motion: true, gps: true };
+export { ALL_SENSORS, NO_SENSORS };
 
 export type TestEngine = Awaited<ReturnType<typeof startTestEngine>>;
 

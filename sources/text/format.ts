@@ -1,13 +1,13 @@
+import { computePercent } from '@/utils/computePercent';
+
 // Numbers and dates follow the device's locale.
 
 export function formatCount(count: number): string {
     return count.toLocaleString();
 }
 
-/** Rounds down, so that 100% means all. */
 export function formatPercent(part: number, total: number): string {
-    const percent = total === 0 ? 0 : Math.floor((part * 100) / total);
-    return (percent / 100).toLocaleString(undefined, { style: 'percent' });
+    return (computePercent(part, total) / 100).toLocaleString(undefined, { style: 'percent' });
 }
 
 /** Uses decimal units, like the system file browser. */

@@ -8,11 +8,12 @@ import { useTakesStore } from '@/stores/stores';
 import { text } from '@/text';
 import { formatBytes } from '@/text/format';
 import { radii, spacing } from '@/theme/tokens';
+import { computePercent } from '@/utils/computePercent';
 
 export function ExportProgress({ takeId }: { takeId: string }): ReactNode {
     const progress = useTakesStore((state) => state.exportStatuses[takeId]?.progress);
     const cancelExport = useTakesStore((state) => state.cancelExport);
-    const percent = progress ? Math.floor((progress.writtenBytes * 100) / progress.totalBytes) : 0;
+    const percent = progress ? computePercent(progress.writtenBytes, progress.totalBytes) : 0;
     return (
         <View>
             <View style={styles.header}>
